@@ -1,0 +1,22 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+// Control characters other than tab and newline, and halves of a surrogate pair: no database or screen can hold them.
+const UNSTORABLE = /[^\P{Cc}\t\n]|\p{Cs}/gu;
+
+/** Text as it is stored: one kind of line end, no control characters, no outer white space. */
+export function cleanText(text: string): string {
+  return text
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(UNSTORABLE, '')
+    .trim();
+}
+
+/** How many characters a person sees in the text once it is cleaned. */
+export function countCharacters(text: string): number {
+  return countGraphemes(cleanText(text));
+}
+
+/** 2000 becomes "2,000". */
+export function formatCount(count: number): string {
+  return count.toLocaleString('en-US');
+}
