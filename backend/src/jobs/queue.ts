@@ -1,0 +1,67 @@
+import { HOME_TIME_ZONE } from '@student-social/contract/limits';
+import type pg from 'pg';
+import PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Context } from '../context.ts';
+
+/** Work done outside a request. It must be safe to run twice. */
+export interface Job {
+  name: string;
+  /** In Namibian time. A scheduled job also runs at start, to catch up on a run that was missed. */
+  cron?: string;
+  run(ctx: Context, subjectId?: string): Promise<void>;
+}
+
+const IDLE_POLL_SECONDS = 30;
+
+export class JobQueue {
+  private readonly boss: PgBoss;
+  private readonly workerIds = new Map<string, string>();
+
+  constructor(pool: pg.Pool, log: Logger) {
+    this.boss = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
+    this.boss.on('error', (error) => log.error({ err: error }, 'The job queue failed'));
+  }
+
+  async start(ctx: Context, jobs: Job[], { schedules }: { schedules: boolean }): Promise<void> {
+    await this.boss.start();
+    for (const job of jobs.filter(({ cron }) => schedules || !cron)) {
+      // "stately" allows one waiting and one running, however many servers ask.
+      await this.boss.createQueue(job.name, { name: job.name, policy: job.cron ? 'stately' : 'standard' });
+      if (job.cron) {
+        await this.boss.schedule(job.name, job.cron, {}, { tz: HOME_TIME_ZONE });
+        await this.boss.send(job.name, {});
+      }
+      await this.work(ctx, job);
+    }
+  }
+
+  async enqueue(job: Job, subjectId: string): Promise<void> {
+    await this.boss.send(job.name, { subjectId });
+    this.wake(job);
+  }
+
+  stop(): Promise<void> {
+    return this.boss.stop({ wait: true, close: false });
+  }
+
+  private async work(ctx: Context, job: Job): Promise<void> {
+    const options = { pollingIntervalSeconds: IDLE_POLL_SECONDS };
+    const workerId = await this.boss.work<{ subjectId?: string }>(job.name, options, async ([queued]) => {
+      try {
+        await job.run(ctx, queued?.data.subjectId);
+      } catch (error) {
+        ctx.log.error({ err: error, job: job.name }, 'A job failed');
+        throw error;
+      } finally {
+        this.wake(job);
+      }
+    });
+    this.workerIds.set(job.name, workerId);
+  }
+
+  private wake(job: Job): void {
+    const workerId = this.workerIds.get(job.name);
+    if (workerId) this.boss.notifyWorker(workerId);
+  }
+}

@@ -1,0 +1,22 @@
+import type { MediaRef, Person } from '@student-social/contract/common';
+import { API_PREFIX } from '@student-social/contract/session';
+import { profiles } from './db/schema/index.ts';
+
+/** Select these from a join on `profiles`, and pass the row to `toPerson`. */
+export const personColumns = {
+  id: profiles.id,
+  handle: profiles.handle,
+  displayName: profiles.displayName,
+  campusId: profiles.campusId,
+  avatar: profiles.avatar,
+};
+
+export type PersonRow = Omit<Person, 'avatarUrl'> & { avatar: MediaRef | null };
+
+export function avatarUrl(avatar: MediaRef | null): string | null {
+  return avatar && `${API_PREFIX}/media/${avatar.thumbPath ?? avatar.path}`;
+}
+
+export function toPerson({ id, handle, displayName, campusId, avatar }: PersonRow): Person {
+  return { id, handle, displayName, campusId, avatarUrl: avatarUrl(avatar) };
+}

@@ -1,0 +1,55 @@
+import type { Post, PostOrRemoved } from '@student-social/contract/posts';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Context } from '../context.ts';
+import type { Queryable } from '../db/database.ts';
+import { posts, profiles, reactions } from '../db/schema/index.ts';
+import { notFound } from '../errors.ts';
+import { personColumns, toPerson } from '../people.ts';
+import type { Viewer } from '../sessions.ts';
+import { hasSaved, postReadable, unlessHidden, type ViewerId } from '../visibility.ts';
+
+/** Everything a post's card shows. Add `postReadable` to the conditions. */
+export function selectPosts(db: Queryable, viewerId: ViewerId) {
+  return db
+    .select({
+      id: posts.id,
+      author: personColumns,
+      campusId: posts.campusId,
+      text: posts.text,
+      media: posts.media,
+      reactionCounts: posts.reactionCounts,
+      commentCount: posts.commentCount,
+      campusReach: posts.campusReach,
+      myReaction: sql<
+        Post['myReaction']
+      >`(select ${reactions.type} from ${reactions} where ${reactions.postId} = ${posts.id} and ${reactions.userId} = ${viewerId})`,
+      saved: hasSaved(viewerId, posts.id),
+      status: posts.status,
+      createdAt: posts.createdAt,
+    })
+    .from(posts)
+    .innerJoin(profiles, eq(profiles.id, posts.authorId));
+}
+
+export type PostRow = Awaited<ReturnType<typeof selectPosts>>[number];
+
+export function toPost(viewer: Viewer, row: PostRow): PostOrRemoved {
+  return unlessHidden(viewer, {
+    ...row,
+    authorId: row.author.id,
+    author: toPerson(row.author),
+    createdAt: row.createdAt.toISOString(),
+  });
+}
+
+/** Those of the posts that the viewer may see, in no order. */
+export async function postsByIds({ db }: Context, viewer: Viewer, ids: string[]): Promise<PostOrRemoved[]> {
+  const rows = await selectPosts(db, viewer.id).where(and(inArray(posts.id, ids), postReadable(viewer.id)));
+  return rows.map((row) => toPost(viewer, row));
+}
+
+export async function findPost(ctx: Context, viewer: Viewer, id: string): Promise<PostOrRemoved> {
+  const [post] = await postsByIds(ctx, viewer, [id]);
+  if (!post) throw notFound('post');
+  return post;
+}

@@ -1,0 +1,40 @@
+import type { Server as HttpServer } from 'node:http';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { REQUEST_LIMITS } from '@student-social/contract/limits';
+import type { Context } from '../context.ts';
+import { FEATURES } from '../features.ts';
+import { authorise } from '../http/credentials.ts';
+import { toRefusal } from '../http/error-replies.ts';
+import type { Viewer } from '../sessions.ts';
+import { MODERATORS_ROOM, sessionRoom, userRoom } from './rooms.ts';
+
+export function serveSockets(ctx: Context, http: HttpServer): void {
+  const { io, log } = ctx;
+  if (ctx.config.databaseUrl) {
+    io.adapter(
+      createAdapter(ctx.db.$client, { errorHandler: (error) => log.warn({ err: error }, 'The socket adapter failed') }),
+    );
+  }
+
+  io.use((socket, next) => {
+    const { headers, auth } = socket.handshake;
+    authorise(ctx, 'student', headers, typeof auth.token === 'string' ? auth.token : undefined).then(
+      (viewer) => {
+        socket.data.viewer = viewer as Viewer;
+        next();
+      },
+      (error: unknown) => {
+        const { detail } = toRefusal(error, log);
+        next(Object.assign(new Error(detail.message), { data: detail }));
+      },
+    );
+  });
+
+  io.on('connection', (socket) => {
+    const { id, sessionId, isModerator } = socket.data.viewer;
+    void socket.join([userRoom(id), sessionRoom(sessionId), ...(isModerator ? [MODERATORS_ROOM] : [])]);
+    for (const feature of FEATURES) feature.socket?.(socket, ctx);
+  });
+
+  io.attach(http, { maxHttpBufferSize: REQUEST_LIMITS.socketBytes });
+}
