@@ -1,0 +1,12 @@
+// PENDING
+import type { ReactElement } from 'react';
+import { TabScreen } from '@/components/shell/tab-screen';
+import { EmptyState } from '@/components/ui/states';
+
+export function MarketplaceView(): ReactElement {
+  return (
+    <TabScreen>
+      <EmptyState icon="construct-outline" title="Marketplace" />
+    </TabScreen>
+  );
+}

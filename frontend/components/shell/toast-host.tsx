@@ -1,0 +1,64 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Tap } from '@/components/ui/tap';
+import { Text } from '@/components/ui/text';
+import { useOverlayStore } from '@/stores/overlays';
+import { layout } from '@/styles/primitives';
+import { colors, radii, shadows, sizes, space } from '@/styles/tokens';
+
+const SHOWN_MS = { plain: 3000, withAction: 6000 };
+
+function dismiss(): void {
+  useOverlayStore.setState({ toast: null });
+}
+
+export function ToastHost(): ReactElement {
+  const toast = useOverlayStore((state) => state.toast);
+  const bottom = useSafeAreaInsets().bottom + sizes.tabBar + sizes.tabBarInset + space.md;
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(dismiss, toast.action ? SHOWN_MS.withAction : SHOWN_MS.plain);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function runAction(): void {
+    dismiss();
+    toast?.action?.run();
+  }
+
+  return (
+    <View role="status" style={[styles.place, { bottom }]}>
+      {toast && (
+        <View style={[layout.row, styles.toast]}>
+          <Text tone="surface" style={[layout.shrink, styles.message]}>
+            {toast.message}
+          </Text>
+          {toast.action && (
+            <Tap onPress={runAction}>
+              <Text variant="strong" centred style={styles.action}>
+                {toast.action.label}
+              </Text>
+            </Tap>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  toast: {
+    maxWidth: '100%',
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.tealDeep,
+    boxShadow: shadows.floating,
+  },
+  message: { paddingVertical: space.md },
+  action: { color: colors.coral },
+});

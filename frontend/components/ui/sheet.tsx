@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '@/hooks/use-layout';
+import { layout } from '@/styles/primitives';
+import { colors, radii, sizes, space } from '@/styles/tokens';
+import { IconButton } from './icon-button';
+import { SectionTitle } from './text';
+
+interface ScrimProps {
+  label: string;
+  visible: boolean;
+  onClose(): void;
+  /** iOS only: the modal has left the screen, so another may open. */
+  onDismiss?(): void;
+  centred: boolean;
+  children: ReactNode;
+}
+
+/** Dims the screen behind its child. A press outside, Escape and Android's back button close it. */
+export function Scrim({ label, visible, onClose, onDismiss, centred, children }: ScrimProps): ReactElement {
+  return (
+    <Modal
+      aria-label={label}
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, centred && styles.centred]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface SheetProps extends Omit<ScrimProps, 'label' | 'centred'> {
+  title: string;
+  /** A steady, tall height, for a list or a search. */
+  tall?: boolean;
+}
+
+/** Rises from the foot of a phone, and sits in the middle of a wide screen. Its content scrolls itself. */
+export function Sheet({ title, tall, children, ...scrim }: SheetProps): ReactElement {
+  const wide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Scrim label={title} centred={wide} {...scrim}>
+      <View style={[styles.sheet, tall && styles.tall, wide && styles.wide, { paddingBottom: bottom + space.lg }]}>
+        {!wide && <View style={styles.handle} />}
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <SectionTitle>{title}</SectionTitle>
+          </View>
+          <IconButton icon="close" label="Close" onPress={scrim.onClose} />
+        </View>
+        {children}
+      </View>
+    </Scrim>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: sizes.form,
+    maxHeight: '88%',
+    gap: space.xs,
+    paddingTop: space.sm,
+    paddingHorizontal: space.lg,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  tall: { height: '88%' },
+  wide: { borderRadius: radii.sheet },
+  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: radii.full, backgroundColor: colors.rule },
+});

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { ScreenParams } from '@/lib/screens';
+
+export type Navigator = NativeStackNavigationProp<ScreenParams>;
+
+/** The navigator, with our screens' types. */
+export function useGo(): Navigator {
+  return useNavigation<Navigator>();
+}
+
+/** Goes back, or to the first screen when this one was opened from a link. */
+export function useGoBack(): () => void {
+  const go = useGo();
+  return () => (go.canGoBack() ? go.goBack() : go.reset({ routes: [{ name: go.getState().routeNames[0] ?? 'Tabs' }] }));
+}

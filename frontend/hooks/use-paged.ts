@@ -1,0 +1,81 @@
+import type { Page } from '@student-social/contract/common';
+import type { RouteInput, RouteKey, RouteReply } from '@student-social/contract/routes';
+import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { failedWith, messageOf, unreachable } from '@/lib/api-error';
+import { callApi, type InputArgument } from '@/services/http';
+import { queryClient, queryKeyOf } from '@/services/query-client';
+import { showToast } from '@/stores/overlays';
+
+export type PagedRoute = { [Key in RouteKey]: RouteReply<Key> extends Page<unknown> ? Key : never }[RouteKey];
+export type ItemOf<Key extends PagedRoute> = RouteReply<Key> extends Page<infer Item> ? Item : never;
+
+export interface Paged<Item> {
+  items: Item[];
+  /** Nothing has arrived yet, and it is on its way. */
+  loading: boolean;
+  /** Why the first or the next page is missing. */
+  error: Error | null;
+  hasMore: boolean;
+  refreshing: boolean;
+  loadMore(): void;
+  retry(): void;
+  /** Replaces every page with the newest one, in one request. */
+  refresh(): Promise<void>;
+}
+
+interface Options {
+  enabled?: boolean;
+  staleTime?: number;
+  refetchOnReconnect?: boolean;
+}
+
+/** Reads a cursor-paged route through the cache. */
+export function usePaged<Key extends PagedRoute>(
+  route: Key,
+  input: RouteInput<Key>,
+  options?: Options,
+): Paged<ItemOf<Key>> {
+  const [refreshing, setRefreshing] = useState(false);
+  const queryKey = queryKeyOf(route, input);
+
+  function fetchPage(cursor: string | null): Promise<Page<ItemOf<Key>>> {
+    const paged = { ...input, query: { ...(input as { query?: object }).query, cursor: cursor ?? undefined } };
+    return callApi(route, ...([paged] as unknown as InputArgument<Key>)) as Promise<Page<ItemOf<Key>>>;
+  }
+
+  const { data, error, isPending, isPaused, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
+    useInfiniteQuery({
+      queryKey,
+      queryFn: ({ pageParam }) => fetchPage(pageParam),
+      initialPageParam: null as string | null,
+      getNextPageParam: (page) => page.nextCursor,
+      ...options,
+    });
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    await fetchPage(null).then(
+      async (page) => {
+        await queryClient.cancelQueries({ queryKey, exact: true });
+        queryClient.setQueryData<InfiniteData<unknown>>(queryKey, { pages: [page], pageParams: [null] });
+      },
+      (failure: unknown) => showToast(messageOf(failure)),
+    );
+    setRefreshing(false);
+  }
+
+  // What the server no longer lets us see must not show from the cache.
+  const gone = failedWith(error, 'not_found', 'forbidden');
+  const stalled = isPaused && (isPending || hasNextPage);
+  return {
+    items: gone || !data ? [] : data.pages.flatMap((page) => page.items),
+    loading: isPending && !isPaused,
+    error: stalled ? unreachable() : gone || !data || isFetchNextPageError ? error : null,
+    hasMore: hasNextPage,
+    refreshing,
+    loadMore: () => void (hasNextPage && !isFetchNextPageError && fetchNextPage({ cancelRefetch: false })),
+    retry: () => void (isFetchNextPageError ? fetchNextPage() : refetch()),
+    refresh,
+  };
+}

@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta
+      name="description"
+      content="One feed across Namibian campuses, with stories, events, a marketplace and chats."
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* A covered screen keeps its layout, or its lists would lose their place. See `screen-layer.web.tsx`. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Student Social needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

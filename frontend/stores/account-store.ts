@@ -1,0 +1,25 @@
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { accountStorage, onAccountChange } from '@/services/account-storage';
+
+/**
+ * A store that is kept on the device for the signed-in account, and emptied at sign-out.
+ * Released apps have stored data under `name`: change its shape only with a migration.
+ */
+export function createAccountStore<State extends object>(
+  name: string,
+  initial: State,
+): UseBoundStore<StoreApi<State & { restored: boolean }>> {
+  const empty = { ...initial, restored: false };
+  const store = create<State & { restored: boolean }>()(
+    persist(() => empty, {
+      name,
+      version: 1,
+      storage: createJSONStorage(() => accountStorage),
+      merge: (stored, current) => ({ ...current, ...(stored as State | undefined), restored: true }),
+      skipHydration: true,
+    }),
+  );
+  onAccountChange({ open: () => store.persist.rehydrate(), close: () => void store.setState(empty, true) });
+  return store;
+}
