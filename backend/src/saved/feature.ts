@@ -1,3 +1,14 @@
 import type { Feature } from '../feature.ts';
+import { restore, save, unsave } from './marks.ts';
 
-export const savedFeature: Feature = {};
+export const savedFeature: Feature = {
+  routes(route, ctx) {
+    route('PUT /me/saved/:targetType/:targetId', ({ viewer, params }) => save(ctx, viewer, params));
+    route('DELETE /me/saved/:targetType/:targetId', async ({ viewer, params }) => ({
+      undo: await unsave(ctx, viewer, params),
+    }));
+    route('POST /me/saved/:targetType/:targetId/restore', ({ viewer, params, body }) =>
+      restore(ctx, viewer, params, body),
+    );
+  },
+};
