@@ -67,7 +67,7 @@ export function commentReadable(viewerId: ViewerId): SQL {
   return all(ne(comments.status, 'deleted'), canSeeStudent(viewerId, comments.authorId));
 }
 
-export function storyReadable(viewerId: ViewerId, now: Date): SQL {
+export function storyReadable(viewerId: ViewerId, now: Date | Placeholder): SQL {
   return all(ne(stories.status, 'deleted'), gt(stories.expiresAt, now), canSeeStudent(viewerId, stories.authorId));
 }
 
@@ -122,7 +122,10 @@ export const isEvidence: SQL = existsIn(
 );
 
 /** A file is served while what it belongs to may be seen in full. */
-export function uploadReadable({ id, isModerator, campusId }: Account, now: Date): SQL {
+export function uploadReadable(
+  { id, isModerator, campusId }: Pick<Account, 'isModerator' | 'campusId'> & { id: ViewerId },
+  now: Date | Placeholder,
+): SQL {
   const own = eq(uploads.ownerId, id);
   const ownAndUnattached = all(own, sql`${uploads.attachedTo} is null`);
   if (campusId === null) return ownAndUnattached;

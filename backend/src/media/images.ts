@@ -1,0 +1,79 @@
+import type { MediaPurpose } from '@student-social/contract/enums';
+import { IMAGE_LIMITS } from '@student-social/contract/limits';
+import { reducedImageSize, type Size } from '@student-social/contract/media-rules';
+import { encode as encodeBlurhash } from 'blurhash';
+import pLimit from 'p-limit';
+import sharp, { type Metadata, type ResizeOptions, type Sharp } from 'sharp';
+import { runChild } from './child.ts';
+import { damaged, tooManyPixels } from './refusals.ts';
+
+/** A feed card on a 390 px screen at pixel ratio 2, and the largest avatar. */
+const CARD_SIZE: ResizeOptions = { width: 680, height: 880, fit: 'inside', withoutEnlargement: true };
+const AVATAR_SIZE: ResizeOptions = { width: 192, height: 192, fit: 'cover', withoutEnlargement: true };
+const QUALITY = { full: 84, small: 64 };
+const BLUR_SIDE = 24;
+const DECODE_SECONDS = 60;
+
+/** Some formats are decoded whole, so pictures above this size take turns. */
+const HEAVY_PIXELS = 16_000_000;
+const ordinaryLane = pLimit(2);
+const heavyLane = pLimit(1);
+
+// Each upload is read once, and a cache would keep deleted files open.
+sharp.cache(false);
+
+export interface Preview {
+  small: Buffer;
+  blurhash: string;
+}
+
+export interface Renditions extends Size, Preview {
+  full: Buffer;
+}
+
+/** What lists show: a small rendition, and a blur for until it has loaded. */
+export async function previewOf(picture: Sharp, purpose: MediaPurpose): Promise<Preview> {
+  const small = await picture
+    .clone()
+    .resize(purpose === 'avatar' ? AVATAR_SIZE : CARD_SIZE)
+    .webp({ quality: QUALITY.small, smartSubsample: true })
+    .toBuffer();
+  const tiny = await sharp(small)
+    .flatten({ background: 'white' })
+    .resize(BLUR_SIDE, BLUR_SIDE, { fit: 'fill' })
+    .ensureAlpha()
+    .raw()
+    .toBuffer();
+  return { small, blurhash: encodeBlurhash(new Uint8ClampedArray(tiny), BLUR_SIDE, BLUR_SIDE, 4, 3) };
+}
+
+async function render(file: string, header: Metadata, purpose: MediaPurpose): Promise<Renditions> {
+  const source =
+    header.compression === 'hevc' ? await runChild<Buffer>('heic', { file }, { seconds: DECODE_SECONDS }) : file;
+  // Bare sRGB pixels carry no metadata onward. Many phones write JPEGs that raise a mere warning.
+  const { data, info } = await sharp(source, { autoOrient: true, failOn: 'error' })
+    .timeout({ seconds: DECODE_SECONDS })
+    .resize({ ...reducedImageSize(header.autoOrient), fit: 'fill' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { width, height, channels } = info;
+  const picture = sharp(data, { raw: { width, height, channels } });
+  const [full, preview] = await Promise.all([
+    picture.clone().webp({ quality: QUALITY.full, effort: 2 }).toBuffer(),
+    previewOf(picture, purpose),
+  ]);
+  return { width, height, full, ...preview };
+}
+
+/** Turns a photo upright, into sRGB and down to size. Of an animation it takes the first frame. */
+export async function renderImage(file: string, purpose: MediaPurpose): Promise<Renditions> {
+  const refuseAsDamaged = (): never => {
+    throw damaged('photo');
+  };
+  const header = await sharp(file, { limitInputPixels: false }).metadata().catch(refuseAsDamaged);
+  const pixels = header.width * header.height;
+  if (pixels > IMAGE_LIMITS.maxPixels) throw tooManyPixels();
+  const lane = pixels > HEAVY_PIXELS || header.format === 'heif' ? heavyLane : ordinaryLane;
+  return lane(render, file, header, purpose).catch(refuseAsDamaged);
+}

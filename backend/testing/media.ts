@@ -1,0 +1,53 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import type { MediaRef } from '@student-social/contract/common';
+import type { MediaPurpose } from '@student-social/contract/enums';
+import type { Upload, UploadState } from '@student-social/contract/media';
+import sharp from 'sharp';
+import type { Answer, TestClient } from './client.ts';
+
+export interface SampleImage {
+  width?: number;
+  height?: number;
+  /** Any CSS colour. */
+  colour?: string;
+  format?: 'jpeg' | 'png' | 'webp' | 'gif' | 'avif' | 'tiff';
+}
+
+/** A plain picture, with a white square in its top left quarter to show which way up it is. */
+export function sampleImage({
+  width = 640,
+  height = 480,
+  colour = 'teal',
+  format = 'jpeg',
+}: SampleImage = {}): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+    <rect width="100%" height="100%" fill="${colour}"/><rect x="10%" y="10%" width="30%" height="30%" fill="white"/></svg>`;
+  return sharp(Buffer.from(svg)).removeAlpha().toFormat(format).toBuffer();
+}
+
+/** The server's own answer. The name and declared type say nothing of the content, on purpose. */
+export function upload(client: TestClient, purpose: string, bytes: Uint8Array | string): Promise<Answer<Upload>> {
+  const form = new FormData();
+  form.append('file', new Blob([Buffer.from(bytes)], { type: 'image/jpeg' }), 'upload.jpg');
+  return client.post(`/media?purpose=${purpose}`, form);
+}
+
+export async function waitForUpload(client: TestClient, uploadId: string): Promise<UploadState> {
+  for (;;) {
+    const { body } = await client.get<UploadState>(`/uploads/${uploadId}`);
+    if (body.status !== 'processing') return body;
+    await pause(100);
+  }
+}
+
+async function uploadUntilReady(client: TestClient, purpose: MediaPurpose, bytes: Buffer): Promise<MediaRef> {
+  const { uploadId, error, ...ref } = (await upload(client, purpose, bytes)).body;
+  if (error) throw new Error(`The upload was refused: ${error.message}`);
+  const state = uploadId ? await waitForUpload(client, uploadId) : undefined;
+  if (state && state.status !== 'ready') throw new Error(`The upload failed: ${state.message}`);
+  return ref;
+}
+
+export async function uploadImage(client: TestClient, purpose: MediaPurpose, options?: SampleImage): Promise<MediaRef> {
+  return uploadUntilReady(client, purpose, await sampleImage(options));
+}
