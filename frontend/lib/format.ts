@@ -16,6 +16,11 @@ export function shortDate(time: string | Date, now = new Date()): string {
   return date.toLocaleDateString('en-GB', { day: 'numeric', month: 'short', year });
 }
 
+/** "Wed 6 Jan". */
+export function weekdayDate(time: string | Date): string {
+  return `${new Date(time).toLocaleDateString('en-GB', { weekday: 'short' })} ${shortDate(time)}`;
+}
+
 /** "14:05". */
 export function clockTime(time: string | Date): string {
   return new Date(time).toLocaleTimeString('en-GB', { hour: '2-digit', minute: '2-digit' });

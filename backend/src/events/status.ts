@@ -1,0 +1,27 @@
+import type { CampusEvent } from '@student-social/contract/events';
+import { Refusal } from '../errors.ts';
+
+interface Facts {
+  hidden: boolean;
+  cancelled: boolean;
+  endsAt: Date;
+}
+
+const CLOSED = {
+  hidden: 'A moderator removed this event',
+  cancelled: 'This event was cancelled',
+  ended: 'This event has ended',
+};
+
+/** Worked out on every read, so an event ends on time with no job. */
+export function statusOf({ hidden, cancelled, endsAt }: Facts, now: Date): CampusEvent['status'] {
+  if (hidden) return 'hidden';
+  if (cancelled) return 'cancelled';
+  return endsAt <= now ? 'ended' : 'scheduled';
+}
+
+/** Only a scheduled event can be answered, edited or cancelled. */
+export function assertScheduled(event: Facts, now: Date): void {
+  const status = statusOf(event, now);
+  if (status !== 'scheduled') throw new Refusal('conflict', CLOSED[status]);
+}
