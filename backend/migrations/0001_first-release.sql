@@ -1,3 +1,12 @@
+CREATE TABLE "email_codes" (
+	"email" text NOT NULL,
+	"scope" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" smallint NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "email_codes_email_scope_pk" PRIMARY KEY("email","scope")
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"handle" text NOT NULL,
@@ -27,6 +36,7 @@ CREATE TABLE "users" (
 	"status" text DEFAULT 'active' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_studentEmail_unique" UNIQUE("student_email")
 );

@@ -21,6 +21,11 @@ export class RateLimiter {
     }
   }
 
+  /** Takes back a use that failed through no fault of the caller. */
+  async refund(rate: RateClass, key: string): Promise<void> {
+    await this.counter(rate).reward(key);
+  }
+
   async reset(rate: RateClass, key: string): Promise<void> {
     await this.counter(rate).delete(key);
   }

@@ -31,6 +31,8 @@ export const MAX_POST_IMAGES = 4;
 export const LISTING_PHOTOS = { min: 1, max: 6 } as const;
 export const STORY = { lifetimeHours: 24, imageSeconds: 5 } as const;
 export const SIGN_IN_CODE = { digits: 6, lifetimeMinutes: 10, tries: 5 } as const;
+/** Until then a deleted account is only out of sight, and nobody can take its handle. */
+export const ERASE_AFTER_DAYS = 7;
 
 export const IMAGE_LIMITS = { longEdge: 1600, maxBytes: 25 * MB, maxPixels: 110_000_000 } as const;
 export const VIDEO_LIMITS = {

@@ -13,6 +13,7 @@ export const SAMPLE_ME = {
   hasPassword: true,
   hasProfile: true,
   verified: false,
+  studentEmail: null,
   handle: 'sample',
   displayName: 'Sample Student',
   campusId: 'unam-main',

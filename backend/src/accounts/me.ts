@@ -26,6 +26,7 @@ export async function findMe({ db, config }: Context, userId: string): Promise<M
     hasPassword: user.passwordHash !== null,
     hasProfile: profile !== null,
     verified,
+    studentEmail: user.studentEmail,
     handle: profile?.handle ?? null,
     displayName: profile?.displayName ?? null,
     campusId: profile?.campusId ?? null,

@@ -1,7 +1,7 @@
 import type { MediaRef } from '@student-social/contract/common';
 import { USER_STATUSES } from '@student-social/contract/enums';
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { campuses } from './campuses.ts';
 import { instant, primaryId, tsvector } from './columns.ts';
 
@@ -16,6 +16,7 @@ export const users = pgTable(
     status: text({ enum: USER_STATUSES }).notNull().default('active'),
     createdAt: instant().notNull(),
     deletedAt: instant(),
+    erasedAt: instant(),
   },
   (t) => [
     index('users_inactive')
@@ -62,4 +63,18 @@ export const sessions = pgTable(
   'sessions',
   { tokenHash: text().primaryKey(), userId: userRef(), createdAt: instant().notNull() },
   (t) => [index('sessions_user').on(t.userId)],
+);
+
+/** The one code that is open for an address. */
+export const emailCodes = pgTable(
+  'email_codes',
+  {
+    email: text().notNull(),
+    /** `sign-in`, or the id of the account that is confirming a student address. */
+    scope: text().notNull(),
+    codeHash: text().notNull(),
+    triesLeft: smallint().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.email, t.scope] })],
 );
