@@ -14,4 +14,9 @@ export type Campus = z.infer<typeof campus>;
 
 export const campusRoutes = {
   'GET /campuses': { summary: 'Every campus, in one page', access: 'public', response: pageOf(campus) },
+  'GET /campuses/activity': {
+    summary: 'Posts of the last seven days, by campus id. Campuses with none are left out',
+    access: 'student',
+    response: z.object({ postsThisWeek: z.record(z.string(), z.number()) }),
+  },
 } as const satisfies RouteTable;

@@ -1,18 +1,23 @@
 import type { Place } from '@student-social/contract/common';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../db/database.ts';
 import { campuses } from '../db/schema/index.ts';
 import { invalidField } from '../errors.ts';
 
+/** Of a row of `campuses`. An institution answers to its short name and its full one. */
+export function isOfInstitution(name: string | Placeholder): SQL {
+  return sql`lower(${name}) in (lower(${campuses.institutionShort}), lower(${campuses.institution}))`;
+}
+
+/** Of a row of `campuses`. */
+export function isInTown(name: string | Placeholder): SQL {
+  return sql`lower(${name}) = lower(${campuses.town})`;
+}
+
 /** Selects the rows of `campuses` that make up an institution or a town. */
 export function campusesIn({ institution, town }: Place): SQL | undefined {
-  return and(
-    institution
-      ? sql`lower(${institution}) in (lower(${campuses.institutionShort}), lower(${campuses.institution}))`
-      : undefined,
-    town ? sql`lower(${town}) = lower(${campuses.town})` : undefined,
-  );
+  return and(institution ? isOfInstitution(institution) : undefined, town ? isInTown(town) : undefined);
 }
 
 /** Narrows rows to a place, by the column that holds their campus. */
