@@ -57,6 +57,7 @@ CREATE TABLE "installation" (
 CREATE TABLE "chat_members" (
 	"chat_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"opened" boolean DEFAULT true NOT NULL,
 	"read_seq" integer DEFAULT 0 NOT NULL,
 	"unread_count" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "chat_members_user_id_chat_id_pk" PRIMARY KEY("user_id","chat_id")
@@ -107,6 +108,7 @@ CREATE TABLE "reactions" (
 CREATE TABLE "device_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"session_id" text,
 	"platform" text NOT NULL
 );
 --> statement-breakpoint
@@ -258,6 +260,7 @@ ALTER TABLE "reactions" ADD CONSTRAINT "reactions_post_id_posts_id_fk" FOREIGN K
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_token_hash_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_responses" ADD CONSTRAINT "event_responses_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_responses" ADD CONSTRAINT "event_responses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_organiser_id_users_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -291,6 +294,7 @@ CREATE INDEX "comments_post" ON "comments" USING btree ("post_id","created_at","
 CREATE UNIQUE INDEX "comments_client" ON "comments" USING btree ("author_id","client_id");--> statement-breakpoint
 CREATE INDEX "reactions_user" ON "reactions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_user" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_session" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "event_responses_user" ON "event_responses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_soonest" ON "events" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "events_ending" ON "events" USING btree ("ends_at");--> statement-breakpoint

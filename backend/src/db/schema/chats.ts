@@ -1,6 +1,17 @@
 import type { MediaRef } from '@student-social/contract/common';
 import { CONTENT_STATUSES } from '@student-social/contract/enums';
-import { index, integer, jsonb, pgTable, primaryKey, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { userRef } from './accounts.ts';
 import { instant, primaryId } from './columns.ts';
 import { listings } from './listings.ts';
@@ -30,6 +41,8 @@ export const chatMembers = pgTable(
       .notNull()
       .references(() => chats.id, { onDelete: 'cascade' }),
     userId: userRef(),
+    /** Until its first message, a chat is listed only for whoever opened it. */
+    opened: boolean().notNull().default(true),
     readSeq: integer().notNull().default(0),
     unreadCount: integer().notNull().default(0),
   },
