@@ -179,6 +179,7 @@ CREATE TABLE "notifications" (
 	"actor_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"target_id" uuid NOT NULL,
+	"comment_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"read_at" timestamp (3) with time zone
 );
@@ -270,6 +271,7 @@ ALTER TABLE "listings" ADD CONSTRAINT "listings_campus_id_campuses_id_fk" FOREIG
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -308,6 +310,10 @@ CREATE UNIQUE INDEX "listings_client" ON "listings" USING btree ("seller_id","cl
 CREATE INDEX "uploads_attached" ON "uploads" USING btree ("attached_to");--> statement-breakpoint
 CREATE INDEX "uploads_owner" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notifications_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_target" ON "notifications" USING btree ("target_id","user_id");--> statement-breakpoint
+CREATE INDEX "notifications_comment" ON "notifications" USING btree ("comment_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("actor_id","target_id","user_id") WHERE "notifications"."comment_id" is null;--> statement-breakpoint
 CREATE INDEX "posts_newest" ON "posts" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_campus" ON "posts" USING btree ("campus_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_author" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
@@ -318,4 +324,6 @@ CREATE INDEX "reports_target" ON "reports" USING btree ("target_id");--> stateme
 CREATE INDEX "saved_newest" ON "saved_items" USING btree ("user_id","saved_at","target_id");--> statement-breakpoint
 CREATE INDEX "saved_target" ON "saved_items" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "stories_expiry" ON "stories" USING btree ("expires_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "stories_client" ON "stories" USING btree ("author_id","client_id");
+CREATE INDEX "stories_newest" ON "stories" USING btree ("created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "stories_client" ON "stories" USING btree ("author_id","client_id");--> statement-breakpoint
+CREATE INDEX "story_views_viewer" ON "story_views" USING btree ("viewer_id","story_id");

@@ -16,7 +16,7 @@ export interface ServerEvents {
   /** Someone posted whom this student may see. */
   'post:new': (signal: { id: string; authorId: string; campusId: string }) => void;
   /** A post's comments or reactions changed. Sent to sockets that watch it. */
-  'post:changed': (signal: { id: string }) => void;
+  'post:changed': (signal: { id: string; onlyReactions?: boolean }) => void;
 }
 
 export interface ClientEvents {

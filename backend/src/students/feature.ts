@@ -1,3 +1,9 @@
 import type { Feature } from '../feature.ts';
+import { searchStudents, suggestStudents } from './search.ts';
 
-export const studentsFeature: Feature = {};
+export const studentsFeature: Feature = {
+  routes(route, ctx) {
+    route('GET /users', ({ viewer, query }) => searchStudents(ctx, viewer, query));
+    route('GET /me/suggested-students', ({ viewer }) => suggestStudents(ctx, viewer));
+  },
+};

@@ -19,7 +19,11 @@ export const stories = pgTable(
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },
-  (t) => [index('stories_expiry').on(t.expiresAt), uniqueIndex('stories_client').on(t.authorId, t.clientId)],
+  (t) => [
+    index('stories_expiry').on(t.expiresAt),
+    index('stories_newest').on(t.createdAt, t.id),
+    uniqueIndex('stories_client').on(t.authorId, t.clientId),
+  ],
 );
 
 export const storyViews = pgTable(
@@ -30,5 +34,5 @@ export const storyViews = pgTable(
       .references(() => stories.id, { onDelete: 'cascade' }),
     viewerId: userRef(),
   },
-  (t) => [primaryKey({ columns: [t.storyId, t.viewerId] })],
+  (t) => [primaryKey({ columns: [t.storyId, t.viewerId] }), index('story_views_viewer').on(t.viewerId, t.storyId)],
 );

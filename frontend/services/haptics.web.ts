@@ -1,0 +1,2 @@
+/** Browsers have only a coarse buzz, which would annoy. */
+export function tapFinger(): void {}
