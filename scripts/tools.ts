@@ -19,7 +19,10 @@ export async function runTool(
 ): Promise<void> {
   const file = path.join(path.dirname(require.resolve(`${packageName}/package.json`)), script);
   const child = spawn(process.execPath, [file, ...args], { cwd, env: { ...process.env, ...env }, stdio: 'inherit' });
+  const endChild = (): boolean => child.kill();
+  process.once('exit', endChild);
   const [code] = await once(child, 'exit');
+  process.off('exit', endChild);
   if (code !== 0) throw new Error(`${packageName} ${args.join(' ')} failed`);
 }
 

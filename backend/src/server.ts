@@ -1,16 +1,19 @@
-import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
-import { pino, type Logger } from 'pino';
+import type { Logger } from 'pino';
 import { Server as SocketServer } from 'socket.io';
 import { installOnce } from './campuses/install.ts';
 import type { Config } from './config.ts';
 import type { Clock, Context } from './context.ts';
-import { connect, databaseOn, migrateAnd } from './db/database.ts';
+import { connect, databaseOn, type Connection } from './db/database.ts';
 import { embeddedUpkeep } from './db/embedded/upkeep.ts';
-import { OperatorError } from './errors.ts';
+import { migrateToLatest } from './db/migrations.ts';
+import { prepareDataFolder } from './disk.ts';
 import { FEATURES } from './features.ts';
 import { buildApp } from './http/app.ts';
+import { finishRequests, listen } from './http/listening.ts';
+import { honourForwardedHost } from './http/proxy.ts';
 import { JobQueue } from './jobs/queue.ts';
+import { createLog } from './log.ts';
 import { RateLimiter } from './rate-limiter.ts';
 import { serveSockets } from './realtime/server.ts';
 
@@ -18,6 +21,8 @@ export interface RunningServer {
   url: string;
   ctx: Context;
   app: FastifyInstance;
+  connection: Connection;
+  /** Finishes the requests and jobs in flight, then closes the database. */
   stop(): Promise<void>;
 }
 
@@ -28,51 +33,49 @@ export interface ServerOptions {
   schedules?: boolean;
 }
 
-async function listen(app: FastifyInstance, { port, host }: Config): Promise<string> {
-  await app.listen({ port, host }).catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(
-      error.code === 'EADDRINUSE'
-        ? `Port ${port} is in use. Stop what is using it, or set PORT`
-        : `Cannot listen on ${host}:${port} (${error.code}). Check HOST and PORT`,
-    );
-  });
-  return `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
-}
-
 export async function startServer(config: Config, options: ServerOptions = {}): Promise<RunningServer> {
-  const { clock = { now: () => new Date() }, log = pino({ level: config.logLevel }), schedules = true } = options;
+  const { clock = { now: () => new Date() }, log = createLog(config), schedules = true } = options;
+  await prepareDataFolder(config.dataDir);
   const connection = await connect(config, log);
   const closers: (() => Promise<unknown>)[] = [connection.close];
   async function stop(): Promise<void> {
     for (let close = closers.pop(); close; close = closers.pop()) await close();
   }
 
-  try {
+  async function setUp(): Promise<Context> {
     const { pool } = connection;
-    const installationId = await migrateAnd(pool, installOnce);
+    const db = databaseOn(pool);
+    await migrateToLatest(db);
+    const installationId = await installOnce(db);
     const ctx: Context = {
       config,
       clock,
       log,
-      db: databaseOn(pool),
+      db,
       io: new SocketServer({ serveClient: false }),
       jobs: new JobQueue(pool, log),
       limiter: new RateLimiter(pool),
       cookieName: `session_${installationId.slice(-12)}`,
     };
-
-    closers.push(() => ctx.jobs.stop());
-    await ctx.jobs.start(ctx, [embeddedUpkeep, ...FEATURES.flatMap((feature) => feature.jobs ?? [])], { schedules });
-
-    const app = await buildApp(ctx);
-    serveSockets(ctx, app.server);
     closers.push(async () => {
-      // Closing the transports, not the sessions, makes clients reconnect to the next server.
-      ctx.io.engine.close();
-      await app.close();
+      await ctx.jobs.stop();
       await ctx.io.of('/').adapter.close();
     });
-    return { url: await listen(app, config), ctx, app, stop };
+    await ctx.jobs.start(ctx, [embeddedUpkeep, ...FEATURES.flatMap((feature) => feature.jobs ?? [])], { schedules });
+    return ctx;
+  }
+
+  try {
+    const ctx = await connection.alone(setUp);
+    const app = await buildApp(ctx);
+    await serveSockets(ctx, app.server);
+    honourForwardedHost(app.server, ctx);
+    closers.push(() => {
+      // Closing the transports, not the sessions, makes clients reconnect to the next server.
+      ctx.io.engine.close();
+      return finishRequests(app);
+    });
+    return { url: await listen(app, config), ctx, app, connection, stop };
   } catch (error) {
     await stop();
     throw error;

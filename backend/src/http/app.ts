@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
@@ -10,8 +11,11 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import type { Context } from '../context.ts';
 import { FEATURES } from '../features.ts';
 import { replyWithError } from './error-replies.ts';
+import { parseJsonBodies } from './json-body.ts';
 import { createRouter } from './router.ts';
 import { serveWebApp } from './web-app.ts';
+
+const SILENT_CONNECTION_MS = 120_000;
 
 const CONTENT_POLICY = {
   defaultSrc: ["'self'"],
@@ -39,17 +43,25 @@ async function serveApiDocs(app: FastifyInstance): Promise<void> {
 }
 
 export async function buildApp(ctx: Context): Promise<FastifyInstance> {
+  const { trustedProxies, sentryDsn } = ctx.config;
   const app = fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     bodyLimit: REQUEST_LIMITS.bodyBytes,
     frameworkErrors: replyWithError,
+    genReqId: () => randomUUID(),
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    // An upload may take long on a poor link, so only silence ends a connection.
+    connectionTimeout: SILENT_CONNECTION_MS,
+    return503OnClosing: false,
   });
+  parseJsonBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
 
+  const connectSrc = [...CONTENT_POLICY.connectSrc, ...(sentryDsn ? [new URL(sentryDsn).origin] : [])];
   await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    contentSecurityPolicy: { useDefaults: false, directives: { ...CONTENT_POLICY, connectSrc } },
     strictTransportSecurity: ctx.config.production,
   });
   await app.register(cookie, { hook: false });
@@ -59,8 +71,8 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
   await app.register(
     async (api) => {
       await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
-      api.addHook('onRequest', (_request, reply, done) => {
-        reply.header('cache-control', 'no-store');
+      api.addHook('onRequest', (request, reply, done) => {
+        reply.header('cache-control', 'no-store').header('x-request-id', request.id);
         done();
       });
       const route = createRouter(api, ctx);

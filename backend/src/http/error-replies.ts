@@ -1,6 +1,6 @@
 import { ERROR_STATUS, type FieldErrors } from '@student-social/contract/errors';
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseAway, isStorageFull } from '../db/failures.ts';
 import { Refusal } from '../errors.ts';
 
 export function refusalForFields(problems: { field: string; message: string }[]): Refusal {
@@ -24,8 +24,9 @@ export function toRefusal(error: unknown, log: FastifyBaseLogger): Refusal {
   if (statusCode === 413) return new Refusal('too_large', 'This request is too large');
   if (statusCode < 500) return new Refusal('bad_request', message);
 
-  // A failed query's own message lists its values, which may be private text.
-  log.error({ err: error instanceof DrizzleQueryError ? error.cause : error }, 'A request failed');
+  log.error({ err: error }, 'A request failed');
+  if (isStorageFull(error)) return new Refusal('storage_full', "The server is out of storage space, so this wasn't saved. Try again later");
+  if (isDatabaseAway(error)) return new Refusal('unavailable', "The server can't reach its database right now. Try again in a moment");
   return new Refusal('internal', 'Something went wrong on our side. Try again');
 }
 

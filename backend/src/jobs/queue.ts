@@ -13,24 +13,28 @@ export interface Job {
 }
 
 const IDLE_POLL_SECONDS = 30;
+/** Servers that start within this time share one catch-up run. */
+const CATCH_UP_SECONDS = 60;
+const STOP_WAIT_MS = 10_000;
 
 export class JobQueue {
   private readonly boss: PgBoss;
   private readonly workerIds = new Map<string, string>();
 
-  constructor(pool: pg.Pool, log: Logger) {
+  constructor(private readonly pool: pg.Pool, log: Logger) {
     this.boss = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
     this.boss.on('error', (error) => log.error({ err: error }, 'The job queue failed'));
   }
 
   async start(ctx: Context, jobs: Job[], { schedules }: { schedules: boolean }): Promise<void> {
     await this.boss.start();
+    if (!ctx.config.databaseUrl) await this.retryInterrupted();
     for (const job of jobs.filter(({ cron }) => schedules || !cron)) {
       // "stately" allows one waiting and one running, however many servers ask.
       await this.boss.createQueue(job.name, { name: job.name, policy: job.cron ? 'stately' : 'standard' });
       if (job.cron) {
         await this.boss.schedule(job.name, job.cron, {}, { tz: HOME_TIME_ZONE });
-        await this.boss.send(job.name, {});
+        await this.boss.send(job.name, {}, { singletonSeconds: CATCH_UP_SECONDS });
       }
       await this.work(ctx, job);
     }
@@ -42,7 +46,13 @@ export class JobQueue {
   }
 
   stop(): Promise<void> {
-    return this.boss.stop({ wait: true, close: false });
+    return this.boss.stop({ wait: true, close: false, timeout: STOP_WAIT_MS });
+  }
+
+  /** With one server, a job still marked as running at start was cut off. With several, it is retried when it expires. */
+  private async retryInterrupted(): Promise<void> {
+    const { rows } = await this.pool.query<{ name: string; id: string }>("select name, id from pgboss.job where state = 'active'");
+    for (const { name, id } of rows) await this.boss.fail(name, id);
   }
 
   private async work(ctx: Context, job: Job): Promise<void> {
@@ -52,7 +62,8 @@ export class JobQueue {
         await job.run(ctx, queued?.data.subjectId);
       } catch (error) {
         ctx.log.error({ err: error, job: job.name }, 'A job failed');
-        throw error;
+        // The queue stores what is thrown, and a failed query carries its values.
+        throw new Error('See the server log');
       } finally {
         this.wake(job);
       }

@@ -1,20 +1,16 @@
 import type { Server as HttpServer } from 'node:http';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { REQUEST_LIMITS } from '@student-social/contract/limits';
 import type { Context } from '../context.ts';
 import { FEATURES } from '../features.ts';
 import { authorise } from '../http/credentials.ts';
 import { toRefusal } from '../http/error-replies.ts';
 import type { Viewer } from '../sessions.ts';
+import { shareEventsThroughPostgres } from './postgres-adapter.ts';
 import { MODERATORS_ROOM, sessionRoom, userRoom } from './rooms.ts';
 
-export function serveSockets(ctx: Context, http: HttpServer): void {
+export async function serveSockets(ctx: Context, http: HttpServer): Promise<void> {
   const { io, log } = ctx;
-  if (ctx.config.databaseUrl) {
-    io.adapter(
-      createAdapter(ctx.db.$client, { errorHandler: (error) => log.warn({ err: error }, 'The socket adapter failed') }),
-    );
-  }
+  if (ctx.config.databaseUrl) await shareEventsThroughPostgres(ctx);
 
   io.use((socket, next) => {
     const { headers, auth } = socket.handshake;

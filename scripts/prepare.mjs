@@ -1,0 +1,13 @@
+// npm runs this when it packs, when it installs from a git URL, and on every ordinary install, which needs no build.
+import { spawnSync } from 'node:child_process';
+import { realpathSync } from 'node:fs';
+
+const { npm_command: command = '', npm_config_local_prefix: project = '.' } = process.env;
+const isPacking = ['pack', 'publish'].includes(command);
+const isAnothersDependency = realpathSync(project) !== realpathSync('.');
+
+if (isPacking || isAnothersDependency) {
+  // Progress goes to stderr, because `npm pack` answers on stdout.
+  const { status } = spawnSync(process.execPath, ['scripts/bootstrap.mjs', 'build'], { stdio: ['ignore', 2, 2] });
+  process.exit(status ?? 1);
+}

@@ -1,0 +1,4 @@
+import '../build.ts';
+import { runCommand } from '../tools.ts';
+
+await runCommand('demo');
