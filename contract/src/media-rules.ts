@@ -33,3 +33,8 @@ export function reducedImageSize({ width, height }: Size): Size {
   const scale = Math.min(1, IMAGE_LIMITS.longEdge / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
+
+/** Every file of an upload is named after its id. */
+export function uploadIdIn(mediaPath: string): string | undefined {
+  return /^[0-9a-f]{2}\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.[a-z4.]+$/.exec(mediaPath)?.[1];
+}

@@ -24,7 +24,7 @@ export const mediaRoutes = {
   },
   'GET /uploads/:uploadId': {
     summary: 'Whether an upload of your own is ready to attach',
-    access: 'student',
+    access: 'account',
     params: z.object({ uploadId: id }),
     response: uploadState,
   },

@@ -4,6 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CropHost } from '@/components/media/crop-host';
+import { ViewerHost } from '@/components/media/viewer-host';
 import { BrandMark } from '@/components/shell/brand-mark';
 import { MenuHost } from '@/components/shell/menu-host';
 import { QuestionHost } from '@/components/shell/question-host';
@@ -48,6 +50,8 @@ export function AppRoot(): ReactElement {
         ) : (
           <Splash />
         )}
+        <ViewerHost />
+        <CropHost />
         <MenuHost />
         <QuestionHost />
         <ToastHost />

@@ -1,14 +1,19 @@
-// PENDING
 import type { MediaRef } from '@student-social/contract/common';
 import type { MediaPurpose } from '@student-social/contract/enums';
+import { useRef, useState } from 'react';
 import type { Attachment } from '@/lib/attachment';
+import { chooseAttachments, type Choice } from '@/services/choose-attachments';
+import { copyImages, discardAttachments, uploadAll } from '@/services/uploads';
 
 export interface Attachments {
-  /** Opens the library or camera (asks which, without `from`). Explains a denied permission, being offline or a bad file itself, and then resolves to none. An avatar is cropped square. */
-  pick(options: { max: number; video?: boolean; from?: 'library' | 'camera' }): Promise<Attachment[]>;
+  /**
+   * Opens the library or camera (a phone asks which, without `from`). Explains a denied permission, being offline or
+   * a bad file itself, and then resolves to none. An avatar is cropped square.
+   */
+  pick(options: Choice): Promise<Attachment[]>;
   /** Uploads those not yet uploaded, and resolves to every path in order. Resolves to null when cancelled. Throws ApiFailure. */
   upload(attachments: Attachment[]): Promise<string[] | null>;
-  /** Makes new attachments from media of the student's own, for "Sell again". */
+  /** Makes new attachments from photos of the student's own, for "Sell again". Throws ApiFailure. */
   copy(refs: MediaRef[]): Promise<Attachment[]>;
   /** Deletes the device's copies, once they are sent or removed. */
   discard(attachments: Attachment[]): void;
@@ -17,13 +22,33 @@ export interface Attachments {
   progress: number | null;
 }
 
-export function useAttachments(_purpose: MediaPurpose): Attachments {
+export function useAttachments(purpose: MediaPurpose): Attachments {
+  const [progress, setProgress] = useState<number | null>(null);
+  const running = useRef<AbortController>(undefined);
+
+  async function upload(attachments: Attachment[]): Promise<string[] | null> {
+    if (attachments.length === 0) return [];
+    const run = new AbortController();
+    running.current = run;
+    const show = (fraction: number | null): void => {
+      if (running.current === run) setProgress(fraction);
+    };
+    show(0);
+    return uploadAll(attachments, { purpose, signal: run.signal, onProgress: show }).finally(() => show(null));
+  }
+
+  function cancel(): void {
+    running.current?.abort();
+    running.current = undefined;
+    setProgress(null);
+  }
+
   return {
-    pick: async () => [],
-    upload: async () => [],
-    copy: async () => [],
-    discard() {},
-    cancel() {},
-    progress: null,
+    pick: (choice) => chooseAttachments(purpose, choice),
+    upload,
+    copy: copyImages,
+    discard: discardAttachments,
+    cancel,
+    progress,
   };
 }

@@ -1,10 +1,12 @@
 import { watchConnectivity } from './connectivity';
+import { eraseMediaAtSignOut } from './device-media';
 import { restoreSession } from './session';
 import { keepSocketConnected } from './socket';
 import { storeCachePerAccount } from './stored-cache';
 
 export function startServices(): void {
   storeCachePerAccount();
+  eraseMediaAtSignOut();
   watchConnectivity();
   keepSocketConnected();
   void restoreSession();

@@ -24,7 +24,7 @@ export interface MenuAction {
 interface Overlays {
   toast: Toast | null;
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
-  menu: { title: string; actions: MenuAction[] } | null;
+  menu: { title: string; actions: MenuAction[]; onCancel?: () => void } | null;
 }
 
 export const useOverlayStore = create<Overlays>(() => ({ toast: null, question: null, menu: null }));
@@ -42,6 +42,6 @@ export function askToConfirm(question: Question): Promise<boolean> {
 }
 
 /** Opens a sheet of actions. Entries that are `false` are left out. */
-export function showMenu(title: string, actions: (MenuAction | false)[]): void {
-  useOverlayStore.setState({ menu: { title, actions: actions.filter((action) => action !== false) } });
+export function showMenu(title: string, actions: (MenuAction | false)[], onCancel?: () => void): void {
+  useOverlayStore.setState({ menu: { title, actions: actions.filter((action) => action !== false), onCancel } });
 }

@@ -12,3 +12,4 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').getRandomValues(bytes) }));
+jest.mock('expo-video', () => require('./video-stand-in'));

@@ -4,8 +4,6 @@ import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 
-const MEDIA_PATH = /^[0-9a-f]{2}\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.[a-z4.]+$/;
-
 /** `source` is a video as it was sent, kept until it has been compressed. */
 type Ending = 'webp' | 'small.webp' | 'mp4' | 'source';
 
@@ -25,10 +23,6 @@ export function mediaFile(dataDir: string, mediaPath: string): string {
 /** The end of an id is random, which spreads files evenly over 256 folders. */
 export function pathFor(uploadId: string, ending: Ending): string {
   return `${uploadId.slice(-2)}/${uploadId}.${ending}`;
-}
-
-export function uploadIdIn(mediaPath: string): string | undefined {
-  return MEDIA_PATH.exec(mediaPath)?.[1];
 }
 
 /** Lends `work` a file name, and removes whatever is there afterwards. */

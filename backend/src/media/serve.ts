@@ -1,4 +1,5 @@
 import { send } from '@fastify/send';
+import { uploadIdIn } from '@student-social/contract/media-rules';
 import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context.ts';
@@ -7,7 +8,7 @@ import { uploads } from '../db/schema/index.ts';
 import { notFound } from '../errors.ts';
 import type { Account } from '../sessions.ts';
 import { uploadReadable } from '../visibility.ts';
-import { mediaDir, uploadIdIn } from './files.ts';
+import { mediaDir } from './files.ts';
 
 const readableUpload = (name: string, role: Pick<Account, 'isModerator' | 'campusId'>) =>
   preparedOnce((db) =>

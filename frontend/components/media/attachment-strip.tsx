@@ -1,19 +1,133 @@
-// PENDING
-import type { ReactElement } from 'react';
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Tap } from '@/components/ui/tap';
+import { Text } from '@/components/ui/text';
 import type { Attachments } from '@/hooks/use-attachments';
-import type { Attachment } from '@/lib/attachment';
-/** Removable previews. */
-export function AttachmentStrip(_props: {
+import { useDraftFile } from '@/hooks/use-draft-file';
+import { videoLength, type Attachment } from '@/lib/attachment';
+import { useUploadStore } from '@/stores/uploads';
+import { layout } from '@/styles/primitives';
+import { borders, colors, radii, space } from '@/styles/tokens';
+import { MediaImage } from './media-image';
+import { MediaLabel } from './over-media';
+import { VideoPlayer } from './video-player';
+
+const TILE_SIDE = 104;
+
+interface PreviewProps {
+  attachment: Attachment;
+  fit?: 'cover' | 'contain';
+}
+
+function DraftPreview({ attachment: { key, kind }, fit }: PreviewProps): ReactElement | null {
+  const uri = useDraftFile(key);
+  const [unreadable, setUnreadable] = useState(false);
+  const giveUp = (): void => setUnreadable(true);
+
+  // Such as HEIC in most browsers. It still uploads.
+  if (unreadable) return <Icon name={kind === 'video' ? 'videocam-outline' : 'image-outline'} size="xl" />;
+  if (!uri) return null;
+  if (kind === 'video') return <VideoPlayer source={{ uri }} paused muted onError={giveUp} />;
+  return <Image source={uri} accessibilityLabel="" contentFit={fit} onError={giveUp} style={StyleSheet.absoluteFill} />;
+}
+
+/** One preview that fills its parent. */
+export function AttachmentPreview({ attachment, fit = 'cover' }: PreviewProps): ReactElement {
+  const { key, kind, ref, durationSec } = attachment;
+  return (
+    <View style={[StyleSheet.absoluteFill, layout.centre, fit === 'cover' && styles.ground]}>
+      {ref ? (
+        <MediaImage
+          path={ref.thumbPath ?? ref.path}
+          blurhash={ref.blurhash}
+          contentFit={fit}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <DraftPreview key={key} attachment={attachment} fit={fit} />
+      )}
+      {kind === 'video' && (
+        <MediaLabel style={styles.length}>{durationSec ? videoLength(durationSec) : 'Video'}</MediaLabel>
+      )}
+    </View>
+  );
+}
+
+interface StripProps {
   attachments: Attachment[];
   onRemove(attachment: Attachment): void;
-}): ReactElement | null {
-  return null;
 }
-/** One preview that fills its parent. */
-export function AttachmentPreview(_props: { attachment: Attachment }): ReactElement | null {
-  return null;
+
+/** Removable previews. */
+export function AttachmentStrip({ attachments, onRemove }: StripProps): ReactElement | null {
+  const refusedKey = useUploadStore((state) => state.refusedKey);
+  if (attachments.length === 0) return null;
+  return (
+    <View style={styles.strip}>
+      {attachments.map((attachment, index) => (
+        <View key={attachment.key} style={[styles.tile, attachment.key === refusedKey && styles.refused]}>
+          <AttachmentPreview attachment={attachment} />
+          <Tap
+            aria-label={attachment.kind === 'video' ? 'Remove video' : `Remove photo ${index + 1}`}
+            onPress={() => onRemove(attachment)}
+            style={[layout.centre, styles.remove]}
+          >
+            <View style={styles.removeDisc}>
+              <Icon name="close" size="sm" color="surface" />
+            </View>
+          </Tap>
+        </View>
+      ))}
+    </View>
+  );
 }
+
 /** A bar with Cancel, while uploading. */
-export function UploadProgress(_props: { uploads: Attachments }): ReactElement | null {
-  return null;
+export function UploadProgress({ uploads: { progress, cancel } }: { uploads: Attachments }): ReactElement | null {
+  if (progress === null) return null;
+  const percent = Math.floor(progress * 100);
+  return (
+    <View style={[layout.row, styles.progress]}>
+      <View
+        role="progressbar"
+        aria-label="Uploading"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={[layout.fill, styles.meter]}
+      >
+        <Text variant="label" tone="teal">
+          {percent < 100 ? `Uploading… ${percent}%` : 'Uploaded. Getting it ready…'}
+        </Text>
+        <View style={styles.track}>
+          <View style={[styles.bar, { width: `${percent}%` }]} />
+        </View>
+      </View>
+      <Button kind="quiet" label="Cancel" aria-label="Cancel upload" onPress={cancel} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  ground: { backgroundColor: colors.tag },
+  length: { position: 'absolute', left: space.xs, bottom: space.xs },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    width: TILE_SIDE,
+    height: TILE_SIDE,
+    overflow: 'hidden',
+    borderRadius: radii.md,
+    borderWidth: borders.thin,
+    borderColor: colors.outline,
+  },
+  refused: { borderWidth: 2 * borders.strong, borderColor: colors.danger },
+  remove: { position: 'absolute', top: 0, right: 0 },
+  removeDisc: { padding: space.xs, borderRadius: radii.full, backgroundColor: colors.overMedia },
+  progress: { paddingHorizontal: space.md, borderRadius: radii.md, backgroundColor: colors.tag },
+  meter: { gap: space.xs, paddingVertical: space.sm },
+  track: { overflow: 'hidden', borderRadius: radii.full, backgroundColor: colors.surface },
+  bar: { height: space.sm, backgroundColor: colors.teal },
+});

@@ -26,8 +26,13 @@ export function MenuHost(): ReactElement {
     if (Platform.OS !== 'ios') runChosen();
   }
 
+  function cancel(): void {
+    close();
+    menu?.onCancel?.();
+  }
+
   return (
-    <Sheet title={menu?.title ?? ''} visible={menu !== null} onClose={close} onDismiss={runChosen}>
+    <Sheet title={menu?.title ?? ''} visible={menu !== null} onClose={cancel} onDismiss={runChosen}>
       <ScrollView>
         {menu?.actions.map((action) => (
           <ListRow

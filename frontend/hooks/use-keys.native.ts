@@ -1,0 +1,2 @@
+/** Phones have no keyboard shortcuts. */
+export function useKeys(_actions: Record<string, () => void>): void {}

@@ -1,0 +1,61 @@
+import { reducedImageSize } from '@student-social/contract/media-rules';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import type { PickedFile, PickRequest } from '@/lib/attachment';
+import { keepDraftFile } from './draft-files';
+
+/** Whether the file chooser itself offers the camera. */
+export const CHOOSER_HAS_CAMERA = false;
+
+const QUALITY = 0.85;
+
+async function reducePhoto({ uri, width, height, mimeType }: ImagePicker.ImagePickerAsset): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  const image = await context.resize({ width: reducedImageSize({ width, height }).width }).renderAsync();
+  // JPEG would turn a clear background black.
+  const format = /jpeg|hei[cf]/.test(mimeType ?? '') ? SaveFormat.JPEG : SaveFormat.WEBP;
+  const saved = await image.saveAsync({ format, compress: QUALITY });
+  context.release();
+  image.release();
+  return saved.uri;
+}
+
+async function prepare(asset: ImagePicker.ImagePickerAsset): Promise<PickedFile> {
+  const kind = asset.type === 'video' ? 'video' : 'image';
+  // What the phone cannot decode goes as it is: the server either reads it or says what is wrong.
+  const file = new File(kind === 'video' ? asset.uri : await reducePhoto(asset).catch(() => asset.uri));
+  const durationSec = asset.duration ? asset.duration / 1000 : undefined;
+  return { kind, bytes: file.size, durationSec, keep: () => keepDraftFile(file) };
+}
+
+export async function pickFiles({
+  from,
+  max,
+  photos,
+  videoSeconds,
+  square,
+}: PickRequest): Promise<PickedFile[] | 'denied'> {
+  const [askPermission, launch] =
+    from === 'camera'
+      ? [ImagePicker.requestCameraPermissionsAsync, ImagePicker.launchCameraAsync]
+      : [ImagePicker.requestMediaLibraryPermissionsAsync, ImagePicker.launchImageLibraryAsync];
+  if (!(await askPermission()).granted) return 'denied';
+
+  const { assets } = await launch({
+    mediaTypes: [...(photos ? ['images' as const] : []), ...(videoSeconds ? ['videos' as const] : [])],
+    allowsMultipleSelection: from === 'library' && max > 1,
+    selectionLimit: max,
+    orderedSelection: true,
+    allowsEditing: square,
+    aspect: [1, 1],
+    videoMaxDuration: videoSeconds ?? 0,
+    // iOS compresses a video before handing it over. Android has no such option.
+    videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
+  });
+
+  const files: PickedFile[] = [];
+  // One at a time: a decoded photo takes 50 MB or more.
+  for (const asset of assets ?? []) files.push(await prepare(asset));
+  return files;
+}
