@@ -1,4 +1,5 @@
 import type { SavedType } from '@student-social/contract/enums';
+import { toCents, toNad } from '@student-social/contract/money';
 import type { FormerPlace, SavedMark, SavedTarget } from '@student-social/contract/saved';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
@@ -42,7 +43,7 @@ export function toMark({ targetType, targetId, savedAt, priceCents }: typeof sav
     targetType,
     targetId,
     savedAt: savedAt.toISOString(),
-    savedPriceNad: priceCents === null ? null : priceCents / 100,
+    savedPriceNad: priceCents === null ? null : toNad(priceCents),
   };
 }
 
@@ -91,7 +92,7 @@ export async function restore(
     throw invalidField('savedAt', 'Nothing was saved at this time');
   await findTarget(db, viewer, target);
 
-  const priceCents = target.targetType === 'listing' && savedPriceNad !== null ? Math.round(savedPriceNad * 100) : null;
+  const priceCents = target.targetType === 'listing' && savedPriceNad !== null ? toCents(savedPriceNad) : null;
   await db
     .insert(savedItems)
     .values({ ...target, userId: viewer.id, priceCents, savedAt })
