@@ -24,5 +24,5 @@ export interface ClientEvents {
   'message:send': (payload: OutgoingMessage, ack: (reply: SendAck) => void) => void;
   'message:read': (payload: ReadMark) => void;
   /** Follow one post's conversation, or none. */
-  'post:watch': (payload: { id: string | null }) => void;
+  'post:watch': (payload: { id: string | null }, done?: () => void) => void;
 }

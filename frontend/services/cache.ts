@@ -23,6 +23,11 @@ export function patchCached<Item extends { id: string }>(id: string, fields: Par
   });
 }
 
+/** Puts this record in place of every copy of it, as when a moderator has hidden it. */
+export function replaceCached(replacement: Json & { id: string }): void {
+  rewriteCache((record) => (record.id === replacement.id ? replacement : record));
+}
+
 /** Takes matching records out of every list (or one route's), and forgets their detail pages. */
 export function dropCached(matches: (record: Json) => boolean, route?: RouteKey): void {
   rewriteCache((record) => (matches(record) ? DROP : record), route);

@@ -1,7 +1,7 @@
 import type { ReactionType } from '@student-social/contract/enums';
 import type { Post } from '@student-social/contract/posts';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { SaveButton } from '@/components/saved/save-button';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -68,10 +68,13 @@ export function PostActions({ post, onComment }: { post: Post; onComment(): void
         <SaveButton targetType="post" target={post} />
       </View>
 
-      {picker?.postId === post.id && (
-        <ReactionPicker anchor={picker} current={mine} onChoose={choose} onClose={() => setPicker(undefined)} />
-      )}
-      {reachOf === post.id && <ReachSheet postId={post.id} onClose={() => setReachOf(undefined)} />}
+      {/* Takes the presses that a modal would otherwise pass up to the card, which opens the post. */}
+      <Pressable accessible={false} tabIndex={-1}>
+        {picker?.postId === post.id && (
+          <ReactionPicker anchor={picker} current={mine} onChoose={choose} onClose={() => setPicker(undefined)} />
+        )}
+        {reachOf === post.id && <ReachSheet postId={post.id} onClose={() => setReachOf(undefined)} />}
+      </Pressable>
     </View>
   );
 }

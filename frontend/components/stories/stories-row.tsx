@@ -1,7 +1,104 @@
-// PENDING
 import type { Place } from '@student-social/contract/common';
-import type { ReactElement } from 'react';
-/** The top of Home. Its height never changes. One request. */
-export function StoriesRow(_props: { place: Place }): ReactElement | null {
-  return null;
+import type { StoryAuthor } from '@student-social/contract/stories';
+import type { ReactElement, ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/ui/avatar';
+import { Icon } from '@/components/ui/icon';
+import { Tap } from '@/components/ui/tap';
+import { Text } from '@/components/ui/text';
+import { useGo } from '@/hooks/use-go';
+import { useMe } from '@/hooks/use-me';
+import { usePaged } from '@/hooks/use-paged';
+import { placeKey } from '@/lib/places';
+import { liveAuthors } from '@/lib/stories';
+import { useStoryQueue } from '@/stores/story-queue';
+import { layout } from '@/styles/primitives';
+import { borders, colors, FIXED_LABEL, radii, sizes, space } from '@/styles/tokens';
+
+const RING = sizes.avatar.lg + 10;
+const CELL = { width: RING + space.sm, height: RING + space.xl };
+
+interface BubbleProps {
+  label: string;
+  caption: string;
+  onPress(): void;
+  children: ReactNode;
 }
+
+function Bubble({ label, caption, onPress, children }: BubbleProps): ReactElement {
+  return (
+    <Tap aria-label={label} onPress={onPress} style={styles.cell}>
+      {children}
+      <Text tone="teal" numberOfLines={1} allowFontScaling={false} style={[FIXED_LABEL, styles.caption]}>
+        {caption}
+      </Text>
+    </Tap>
+  );
+}
+
+function AuthorBubble({ author, onPress }: { author: StoryAuthor; onPress(): void }): ReactElement {
+  const own = useMe().id === author.id;
+  const label = own ? 'Your story' : `${author.displayName}'s story${author.hasUnseen ? ', new' : ''}`;
+  return (
+    <Bubble label={label} caption={own ? label : (author.displayName.split(' ')[0] ?? '')} onPress={onPress}>
+      <View style={[styles.ring, layout.centre, author.hasUnseen && styles.unseen]}>
+        <Avatar person={author} size="lg" />
+      </View>
+    </Bubble>
+  );
+}
+
+/** The top of Home. Its height never changes. One request. */
+export function StoriesRow({ place }: { place: Place }): ReactElement {
+  const go = useGo();
+  const list = usePaged('GET /stories/authors', { query: place });
+  const authors = liveAuthors(list.items);
+
+  function open(authorId: string): void {
+    useStoryQueue.setState({ authorIds: authors.map(({ id }) => id), place });
+    go.navigate('StoryViewer', { authorId });
+  }
+
+  return (
+    <View role="region" aria-label="Stories" style={styles.row}>
+      <Bubble label="Add story" caption="Add story" onPress={() => go.navigate('AddStory')}>
+        <View style={[styles.ring, layout.centre, styles.add]}>
+          <Icon name="camera-outline" size="lg" />
+        </View>
+      </Bubble>
+      <View style={layout.fill}>
+        {authors.length > 0 ? (
+          <FlashList
+            key={placeKey(place)}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            maintainVisibleContentPosition={{ disabled: true }}
+            data={authors}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <AuthorBubble author={item} onPress={() => open(item.id)} />}
+            onEndReached={list.loadMore}
+          />
+        ) : (
+          !list.loading && (
+            <View style={styles.note}>
+              <Text variant="caption" tone="muted" numberOfLines={2}>
+                {list.error ? "Stories didn't load" : 'No stories yet. Share a moment from your day.'}
+              </Text>
+            </View>
+          )
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', height: CELL.height },
+  cell: { ...CELL, alignItems: 'center', gap: space.xs },
+  caption: { maxWidth: RING },
+  ring: { width: RING, height: RING, borderRadius: radii.full, borderWidth: borders.strong, borderColor: colors.rule },
+  unseen: { borderWidth: 3, borderColor: colors.coral },
+  add: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.surface },
+  note: { minHeight: RING, justifyContent: 'center', paddingLeft: space.sm },
+});
