@@ -64,7 +64,7 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
     contentSecurityPolicy: { useDefaults: false, directives: { ...CONTENT_POLICY, connectSrc } },
     strictTransportSecurity: ctx.config.production,
   });
-  await app.register(cookie, { hook: false });
+  await app.register(cookie);
   await serveApiDocs(app);
   await serveWebApp(app);
 

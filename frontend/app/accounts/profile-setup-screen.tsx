@@ -1,12 +1,24 @@
-// PENDING
 import type { ReactElement } from 'react';
+import { ProfileFields } from '@/components/accounts/profile-fields';
 import { Screen } from '@/components/shell/screen';
-import { EmptyState } from '@/components/ui/states';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useMe } from '@/hooks/use-me';
+import { useProfileForm } from '@/hooks/use-profile-form';
+import { useSignOut } from '@/hooks/use-sign-out';
 
 export function ProfileSetupView(): ReactElement {
+  const profile = useProfileForm(useMe());
+  const signOut = useSignOut();
   return (
-    <Screen title="Profile setup">
-      <EmptyState icon="construct-outline" title="Profile setup" />
+    <Screen
+      title="Profile setup"
+      back={false}
+      actions={<IconButton icon="log-out-outline" color="surface" label="Sign out" onPress={() => void signOut()} />}
+    >
+      <ProfileFields profile={profile}>
+        <Text tone="muted">One last step. This is how other students will know you, and you can change it later.</Text>
+      </ProfileFields>
     </Screen>
   );
 }

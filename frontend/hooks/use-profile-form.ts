@@ -1,0 +1,69 @@
+import { profileInput, type Me } from '@student-social/contract/accounts';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import type { z } from 'zod';
+import type { Attachment } from '@/lib/attachment';
+import { useAccountActions } from './use-account-actions';
+import { useAttachments, type Attachments } from './use-attachments';
+import { useDiscardGuard } from './use-discard-guard';
+import { useServerForm, type ServerForm } from './use-server-form';
+
+const profileFields = profileInput.omit({ avatarPath: true });
+type ProfileFields = z.output<typeof profileFields>;
+
+/** A newly picked picture, `null` to remove the saved one, or `undefined` to keep it. */
+type AvatarChange = Attachment | null | undefined;
+
+export interface ProfileForm extends ServerForm<z.input<typeof profileFields>, ProfileFields> {
+  me: Me;
+  avatar: AvatarChange;
+  uploads: Attachments;
+  pickAvatar(): Promise<void>;
+  removeAvatar(): void;
+}
+
+/** The one form behind Profile setup and Edit profile. */
+export function useProfileForm(me: Me, onSaved?: () => void): ProfileForm {
+  const { saveProfile } = useAccountActions();
+  const uploads = useAttachments('avatar');
+  const [avatar, setAvatar] = useState<AvatarChange>();
+
+  const saved = {
+    displayName: me.displayName ?? '',
+    handle: me.handle ?? '',
+    campusId: me.campusId ?? '',
+    studyField: me.studyField ?? '',
+    year: me.year ?? undefined,
+    bio: me.bio ?? '',
+  };
+  const { form, submit } = useServerForm(profileFields, saved, save);
+  const { isDirty } = useFormState({ control: form.control });
+  const { allowLeaving } = useDiscardGuard(isDirty || avatar !== undefined);
+
+  async function save(fields: ProfileFields): Promise<void> {
+    const paths = avatar ? await uploads.upload([avatar]) : [avatar];
+    if (paths === null) return;
+    await saveProfile({ ...fields, avatarPath: paths[0] });
+    if (avatar) uploads.discard([avatar]);
+    allowLeaving();
+    onSaved?.();
+  }
+
+  function changeAvatar(next: AvatarChange): void {
+    if (avatar) uploads.discard([avatar]);
+    setAvatar(next);
+  }
+
+  return {
+    form,
+    submit,
+    me,
+    avatar,
+    uploads,
+    async pickAvatar() {
+      const [picked] = await uploads.pick({ max: 1 });
+      if (picked) changeAvatar(picked);
+    },
+    removeAvatar: () => changeAvatar(me.avatarUrl ? null : undefined),
+  };
+}
