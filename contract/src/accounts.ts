@@ -3,7 +3,7 @@ import { campusId, line, mediaPath, paragraphs, timestamp } from './common.ts';
 import { USER_STATUSES } from './enums.ts';
 import { MAX_UNITS_PER_CHARACTER, SIGN_IN_CODE, STUDY_YEARS, TEXT_LIMITS } from './limits.ts';
 import type { RouteTable } from './route.ts';
-import { countCharacters } from './text.ts';
+import { cleanHandle, countCharacters } from './text.ts';
 
 /** The signed-in account. Its profile fields are null until Profile setup is done. */
 export const me = z.object({
@@ -57,7 +57,7 @@ export const newPassword = typedPassword.refine((password) => {
 const handleLength = `A handle has ${TEXT_LIMITS.handle.min} to ${TEXT_LIMITS.handle.max} characters`;
 export const handle = z
   .string('Choose a handle')
-  .overwrite((typed) => typed.trim().replace(/^@/, '').toLowerCase())
+  .overwrite(cleanHandle)
   .regex(/^[a-z0-9_]*$/, 'Use only the letters a to z, digits and _')
   .min(TEXT_LIMITS.handle.min, handleLength)
   .max(TEXT_LIMITS.handle.max, handleLength);

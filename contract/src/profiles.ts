@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idParams, pageOf, pageQuery, person, removed, timestamp } from './common.ts';
 import { listing } from './listings.ts';
 import type { RouteTable } from './route.ts';
+import { cleanHandle } from './text.ts';
 
 const openProfile = person.extend({
   studyField: z.string(),
@@ -41,12 +42,6 @@ const askedListing = z.union([
 ]);
 export type AskedListing = z.infer<typeof askedListing>;
 
-const typedHandle = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .overwrite((handle) => handle.replace(/^@/, ''));
-
 export const profileRoutes = {
   'GET /users/:id': {
     summary: "A student's profile. Through a block, only their name",
@@ -57,7 +52,7 @@ export const profileRoutes = {
   'GET /profiles/:handle': {
     summary: 'The same by handle, in any case, with or without its @',
     access: 'student',
-    params: z.object({ handle: typedHandle }),
+    params: z.object({ handle: z.string().overwrite(cleanHandle) }),
     response: profile,
   },
   'GET /users/:id/listings': {

@@ -11,6 +11,11 @@ export function cleanText(text: string): string {
     .trim();
 }
 
+/** A handle as it is stored, from one as it is typed: " @Ndapewa" becomes "ndapewa". */
+export function cleanHandle(typed: string): string {
+  return cleanText(typed).replace(/^@/, '').toLowerCase();
+}
+
 /** How many characters a person sees in the text once it is cleaned. */
 export function countCharacters(text: string): number {
   return countGraphemes(cleanText(text));

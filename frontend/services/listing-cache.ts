@@ -5,6 +5,7 @@ import { queryClient, queryKeyOf } from './query-client';
 
 function refetchListsOfListings(): void {
   void refetchRoutes('GET /listings', 'GET /me/saved', 'GET /me/saved/counts');
+  void refetchRoutes('GET /users/:id', 'GET /users/:id/listings');
 }
 
 /** Brings a new or changed listing to every screen. */

@@ -1,5 +1,4 @@
 import type { Profile } from '@student-social/contract/profiles';
-import { cleanText } from '@student-social/contract/text';
 import { and, eq, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isVerified } from '../accounts/me.ts';
 import type { Context } from '../context.ts';
@@ -54,5 +53,5 @@ export function findProfileById(ctx: Context, viewer: Viewer, id: string): Promi
 }
 
 export function findProfileByHandle(ctx: Context, viewer: Viewer, handle: string): Promise<Profile> {
-  return findProfile(ctx, viewer, eq(profiles.handle, cleanText(handle)));
+  return findProfile(ctx, viewer, eq(profiles.handle, handle));
 }

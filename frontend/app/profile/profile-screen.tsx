@@ -1,12 +1,12 @@
-// PENDING
 import type { ReactElement } from 'react';
+import { OwnProfileTabs } from '@/components/profile/profile-tabs';
 import { TabScreen } from '@/components/shell/tab-screen';
-import { EmptyState } from '@/components/ui/states';
+import type { ScreenProps } from '@/lib/screens';
 
-export function ProfileView(): ReactElement {
+export function ProfileView({ route }: ScreenProps<'Profile'>): ReactElement {
   return (
     <TabScreen>
-      <EmptyState icon="construct-outline" title="Profile" />
+      <OwnProfileTabs tab={route.params?.tab} />
     </TabScreen>
   );
 }

@@ -1,12 +1,36 @@
-// PENDING
-import type { ReactElement } from 'react';
+import { cleanHandle } from '@student-social/contract/text';
+import { useState, type ReactElement } from 'react';
+import { BlockedProfile } from '@/components/profile/blocked-profile';
+import { OwnProfileTabs, ProfileTabs } from '@/components/profile/profile-tabs';
 import { Screen } from '@/components/shell/screen';
-import { EmptyState } from '@/components/ui/states';
+import { Loaded } from '@/components/ui/states';
+import { useMe } from '@/hooks/use-me';
+import { useProfileByHandle } from '@/hooks/use-profile';
+import type { ScreenParams, ScreenProps } from '@/lib/screens';
 
-export function StudentView(): ReactElement {
+function ProfileOf({ handle, tab }: ScreenParams['Student']): ReactElement {
+  const query = useProfileByHandle(handle);
   return (
-    <Screen title="Profile">
-      <EmptyState icon="construct-outline" title="Profile" />
+    <Loaded query={query}>
+      {(profile) =>
+        'blockedByMe' in profile ? <BlockedProfile profile={profile} /> : <ProfileTabs profile={profile} tab={tab} />
+      }
+    </Loaded>
+  );
+}
+
+function Addressed({ handle, tab }: ScreenParams['Student']): ReactElement {
+  const me = useMe();
+  // Decided once, so that it stays one's own after a change of handle.
+  const [own] = useState(handle === me.handle);
+  return (
+    <Screen title={`@${own ? me.handle : handle}`}>
+      {own ? <OwnProfileTabs tab={tab} /> : <ProfileOf handle={handle} tab={tab} />}
     </Screen>
   );
+}
+
+export function StudentView({ route: { params } }: ScreenProps<'Student'>): ReactElement {
+  const handle = cleanHandle(params.handle);
+  return <Addressed key={handle} handle={handle} tab={params.tab} />;
 }

@@ -1,0 +1,76 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { use, useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PagedList, type PagedListProps } from '@/components/ui/paged-list';
+import { useColumn } from '@/hooks/use-layout';
+import { space } from '@/styles/tokens';
+import { PaneContext, type Pane } from './tabs-under-header';
+
+const NO_LIST = { current: null };
+
+export function usePane(): Pane {
+  return use(PaneContext) as Pane;
+}
+
+interface Props<Item> extends PagedListProps<Item> {
+  /** Between the tabs and the first row. */
+  controls?: ReactNode;
+  /** Scrolls the header away as it turns true, to leave room above the keyboard. */
+  typing?: boolean;
+}
+
+/** The list of one tab of `TabsUnderHeader`. */
+export function PaneList<Item>({ controls, typing, ...props }: Props<Item>): ReactElement {
+  const { shown, top, headerHeight, minHeight, noteScroll, arriveAt, onRefresh } = usePane();
+  const { gutter } = useColumn();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const offset = useRef(0);
+  const measured = useRef(false);
+  useScrollToTop(shown ? listRef : NO_LIST);
+
+  function arrive(): void {
+    offset.current = arriveAt(offset.current);
+    listRef.current?.scrollToOffset({ offset: offset.current, animated: false });
+    noteScroll(offset.current);
+  }
+  const onShown = useEffectEvent(arrive);
+  useLayoutEffect(() => {
+    if (shown) onShown();
+  }, [shown]);
+
+  useEffect(() => {
+    if (typing) listRef.current?.scrollToOffset({ offset: headerHeight, animated: true });
+  }, [typing, headerHeight]);
+
+  // A phone cannot scroll a new list until it knows the list's length.
+  function arriveOnceMeasured(): void {
+    if (shown && !measured.current) arrive();
+    measured.current = true;
+  }
+
+  return (
+    <PagedList
+      {...props}
+      ref={listRef}
+      ListHeaderComponent={
+        <>
+          <View style={{ marginHorizontal: -gutter }}>{top}</View>
+          <View style={controls ? styles.controls : styles.gap}>{controls}</View>
+        </>
+      }
+      contentContainerStyle={{ paddingTop: 0, minHeight }}
+      onContentSizeChange={arriveOnceMeasured}
+      onScroll={({ nativeEvent }) => {
+        offset.current = nativeEvent.contentOffset.y;
+        if (shown) noteScroll(offset.current);
+      }}
+      onRefresh={() => {
+        onRefresh();
+        void props.list.refresh();
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ gap: { height: space.md }, controls: { paddingVertical: space.sm } });
