@@ -1,6 +1,6 @@
 import type { Page } from '@student-social/contract/common';
 import type { RouteInput, RouteKey, RouteReply } from '@student-social/contract/routes';
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { replaceEqualDeep, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { failedWith, messageOf, unreachable } from '@/lib/api-error';
 import { callApi, type InputArgument } from '@/services/http';
@@ -25,9 +25,23 @@ export interface Paged<Item> {
 }
 
 interface Options {
-  enabled?: boolean;
+  enabled?: boolean | ((query: { state: { data: unknown } }) => boolean);
   staleTime?: number;
   refetchOnReconnect?: boolean;
+}
+
+/** A next page is added to the pages as they are now: a like or a deletion made while it loaded must stay. */
+function keepLoadedPages(before: unknown, after: unknown): unknown {
+  const [loaded, fetched] = [before, after] as [InfiniteData<unknown> | undefined, InfiniteData<unknown>];
+  return loaded && fetched.pages.length === loaded.pages.length + 1
+    ? { ...fetched, pages: [...loaded.pages, fetched.pages.at(-1)] }
+    : replaceEqualDeep(before, after);
+}
+
+/** Makes this the list's only page, and drops any page that is still on its way. */
+export async function showOnlyPage(queryKey: readonly unknown[], page: Page<unknown>): Promise<void> {
+  await queryClient.cancelQueries({ queryKey, exact: true });
+  queryClient.setQueryData<InfiniteData<unknown>>(queryKey, { pages: [page], pageParams: [null] });
 }
 
 /** Reads a cursor-paged route through the cache. */
@@ -44,25 +58,30 @@ export function usePaged<Key extends PagedRoute>(
     return callApi(route, ...([paged] as unknown as InputArgument<Key>)) as Promise<Page<ItemOf<Key>>>;
   }
 
-  const { data, error, isPending, isPaused, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
+  const { data, error, isPending, isPaused, isRefetching, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
     useInfiniteQuery({
       queryKey,
       queryFn: ({ pageParam }) => fetchPage(pageParam),
       initialPageParam: null as string | null,
       getNextPageParam: (page) => page.nextCursor,
+      structuralSharing: keepLoadedPages,
       ...options,
     });
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
     await fetchPage(null).then(
-      async (page) => {
-        await queryClient.cancelQueries({ queryKey, exact: true });
-        queryClient.setQueryData<InfiniteData<unknown>>(queryKey, { pages: [page], pageParams: [null] });
-      },
+      (page) => showOnlyPage(queryKey, page),
       (failure: unknown) => showToast(messageOf(failure)),
     );
     setRefreshing(false);
+  }
+
+  async function loadMore(): Promise<void> {
+    if (!hasNextPage || isFetchNextPageError) return;
+    // Asked during a refetch, the first call only waits for that one.
+    if (isRefetching) await fetchNextPage({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
   }
 
   // What the server no longer lets us see must not show from the cache.
@@ -74,7 +93,7 @@ export function usePaged<Key extends PagedRoute>(
     error: stalled ? unreachable() : gone || !data || isFetchNextPageError ? error : null,
     hasMore: hasNextPage,
     refreshing,
-    loadMore: () => void (hasNextPage && !isFetchNextPageError && fetchNextPage({ cancelRefetch: false })),
+    loadMore: () => void loadMore(),
     retry: () => void (isFetchNextPageError ? fetchNextPage() : refetch()),
     refresh,
   };

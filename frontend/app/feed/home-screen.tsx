@@ -1,24 +1,35 @@
-import type { ReactElement } from 'react';
-import { PostCard } from '@/components/posts/post-card';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { FeedFilter } from '@/components/feed/feed-filter';
+import { FeedList } from '@/components/feed/feed-list';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { StoriesRow } from '@/components/stories/stories-row';
-import { PagedList } from '@/components/ui/paged-list';
-import { EmptyState } from '@/components/ui/states';
+import { useFeedFilter } from '@/hooks/use-feed-filter';
 import { useGo } from '@/hooks/use-go';
-import { usePaged } from '@/hooks/use-paged';
-import { EVERYWHERE } from '@/lib/places';
+import { placeKey } from '@/lib/places';
+import { layout } from '@/styles/primitives';
 
 export function HomeView(): ReactElement {
   const go = useGo();
-  const list = usePaged('GET /posts', { query: EVERYWHERE });
+  const [chosen, choose] = useFeedFilter();
+  // Each place has a list of its own, so none can show another's posts or lose its position.
+  const [visited, setVisited] = useState([chosen]);
+  if (!visited.some((place) => placeKey(place) === placeKey(chosen))) setVisited([...visited, chosen]);
+
   return (
     <TabScreen add={{ label: 'New post', onPress: () => go.navigate('Compose') }}>
-      <PagedList
-        list={list}
-        ListHeaderComponent={<StoriesRow place={EVERYWHERE} />}
-        renderItem={({ item }) => <PostCard post={item} />}
-        empty={<EmptyState icon="newspaper-outline" title="No posts yet — share the first one" />}
-      />
+      <FeedFilter value={chosen} onChange={choose} />
+      <View style={layout.fill}>
+        {visited.map((place) => (
+          <FeedList
+            key={placeKey(place)}
+            query={place}
+            active={placeKey(place) === placeKey(chosen)}
+            header={<StoriesRow place={place} />}
+            onWiden={choose}
+          />
+        ))}
+      </View>
     </TabScreen>
   );
 }

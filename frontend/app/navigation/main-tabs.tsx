@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useEffect, type ReactElement } from 'react';
+import { createRef, useEffect, useImperativeHandle, type ReactElement } from 'react';
 import { HomeView } from '@/app/feed/home-screen';
 import { LiveChats } from '@/components/shell/live-chats';
 import { ScreenLayer } from '@/components/shell/screen-layer';
@@ -14,15 +14,22 @@ const PREFETCH_AFTER_MS = 3000;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+/** Tells a tab's lists that it was pressed, so that they scroll to their top. The rail is outside the navigator. */
+export const tabPress = createRef<(name: TabName) => void>();
+
 function Capsule({ state, navigation }: BottomTabBarProps): ReactElement | null {
+  const routeOf = (name: TabName) => state.routes.find((route) => route.name === name);
+  function announce(name: TabName): void {
+    navigation.emit({ type: 'tabPress', target: routeOf(name)?.key, canPreventDefault: true });
+  }
+  useImperativeHandle(tabPress, () => announce);
+
   // A wide screen has the rail instead, which stays beside every screen.
   if (useIsWide()) return null;
 
   function open(name: TabName): void {
-    const route = state.routes.find((candidate) => candidate.name === name);
-    // Lists listen for this, to scroll to their top.
-    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
-    navigation.navigate(name, route?.params);
+    announce(name);
+    navigation.navigate(name, routeOf(name)?.params);
   }
   return <TabBar shape="capsule" active={state.routes[state.index]?.name as TabName} onPress={open} />;
 }

@@ -15,7 +15,7 @@ import type { ScreenParams } from '@/lib/screens';
 import { useSessionStore } from '@/stores/session';
 import { layout } from '@/styles/primitives';
 import { LaterScreen } from './later';
-import { MainTabs } from './main-tabs';
+import { MainTabs, tabPress } from './main-tabs';
 
 type Titles = Partial<Record<keyof ScreenParams, string>>;
 
@@ -65,6 +65,7 @@ function RailFrame({ state, navigation, children }: FrameProps): ReactElement {
   const tabs = state.routes.find(({ name }) => name === 'Tabs');
 
   function open(screen: TabName): void {
+    tabPress.current?.(screen);
     navigation.dispatch(CommonActions.navigate('Tabs', { screen, merge: true }, { pop: true }));
   }
   return (

@@ -1,0 +1,97 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { Place } from '@student-social/contract/common';
+import type { PostOrRemoved } from '@student-social/contract/posts';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
+import { PostCard } from '@/components/posts/post-card';
+import { IconButton } from '@/components/ui/icon-button';
+import { PagedList } from '@/components/ui/paged-list';
+import { Text } from '@/components/ui/text';
+import { useCampuses } from '@/hooks/use-campuses';
+import { useFeed, type Feed } from '@/hooks/use-feed';
+import { placeKey, placeName } from '@/lib/places';
+import { layout } from '@/styles/primitives';
+import { colors, sizes, space } from '@/styles/tokens';
+import { NewPostsPill } from './new-posts-pill';
+import { Parkable } from './parkable';
+import { QuietFeed } from './quiet-feed';
+
+/** Names the place, and refreshes for those who cannot pull: on the web, or with a screen reader. */
+function FeedHeading({ place, feed }: { place: Place; feed: Feed }): ReactElement {
+  const name = placeName(place, useCampuses());
+  return (
+    <View style={[layout.row, styles.heading]}>
+      <Text role="heading" aria-level={2} variant="label" tone="teal" style={layout.fill}>
+        {placeKey(place) ? `Latest from ${name}` : 'Latest posts'}
+      </Text>
+      {feed.refreshing ? (
+        <ActivityIndicator aria-label="Refreshing" color={colors.teal} style={styles.spinner} />
+      ) : (
+        <IconButton icon="refresh" label="Refresh" onPress={feed.refresh} />
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  /** Fixed while mounted: give each place a list of its own. */
+  query: Place & { limit?: number };
+  /** A list that is not active waits unseen, and keeps its pages and position. */
+  active: boolean;
+  header: ReactNode;
+  onWiden(place: Place): void;
+}
+
+/** The live posts of one place. It fills its parent. */
+export function FeedList({ query, active, header, onWiden }: Props): ReactElement {
+  const list = useRef<FlashListRef<PostOrRemoved>>(null);
+  const isAtTop = (): boolean => (list.current?.getAbsoluteLastScrollOffset() ?? 0) < sizes.target;
+  const goToTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
+  const feed = useFeed(query, { active, isAtTop, goToTop });
+
+  // Pressing the active tab goes to the top, and pressing it there refreshes.
+  const tabTarget = useRef<{ scrollToTop(): void }>(null);
+  useImperativeHandle(active ? tabTarget : null, () => ({
+    scrollToTop: () => (isAtTop() ? feed.refresh() : goToTop()),
+  }));
+  useScrollToTop(tabTarget);
+
+  return (
+    <View aria-hidden={!active} style={[StyleSheet.absoluteFill, !active && UNSEEN]}>
+      {active && <NewPostsPill visible={feed.hasNewPosts} busy={feed.refreshing} onPress={feed.refresh} />}
+      <PagedList
+        ref={list}
+        testID={active ? 'feed' : undefined}
+        list={feed}
+        scrollsToTop={active}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <Parkable parked={!active}>
+            {header}
+            <FeedHeading place={query} feed={feed} />
+          </Parkable>
+        }
+        renderItem={({ item }) => (
+          <Parkable parked={!active}>
+            <PostCard post={item} />
+          </Parkable>
+        )}
+        empty={
+          <Parkable parked={!active}>
+            <QuietFeed place={query} onWiden={onWiden} />
+          </Parkable>
+        }
+      />
+    </View>
+  );
+}
+
+// Phones know no `visibility`, which is what keeps a browser's Tab key out.
+const UNSEEN = { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as ViewStyle;
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.sm },
+  heading: { paddingLeft: space.xs },
+  spinner: { width: sizes.target, height: sizes.target },
+});
