@@ -309,6 +309,7 @@ CREATE INDEX "listings_search" ON "listings" USING gin ("search");--> statement-
 CREATE UNIQUE INDEX "listings_client" ON "listings" USING btree ("seller_id","client_id");--> statement-breakpoint
 CREATE INDEX "uploads_attached" ON "uploads" USING btree ("attached_to");--> statement-breakpoint
 CREATE INDEX "uploads_owner" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "uploads_processing" ON "uploads" USING btree ("id") WHERE "uploads"."status" = 'processing';--> statement-breakpoint
 CREATE INDEX "notifications_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_target" ON "notifications" USING btree ("target_id","user_id");--> statement-breakpoint

@@ -4,6 +4,7 @@ import type { MediaPurpose } from '@student-social/contract/enums';
 import type { Upload, UploadState } from '@student-social/contract/media';
 import sharp from 'sharp';
 import type { Answer, TestClient } from './client.ts';
+import type { SampleVideo } from './sample-video.ts';
 
 export interface SampleImage {
   width?: number;
@@ -50,4 +51,14 @@ async function uploadUntilReady(client: TestClient, purpose: MediaPurpose, bytes
 
 export async function uploadImage(client: TestClient, purpose: MediaPurpose, options?: SampleImage): Promise<MediaRef> {
   return uploadUntilReady(client, purpose, await sampleImage(options));
+}
+
+/** A small H.264 video. The encoder is large, so only tests that want one load it. */
+export async function sampleVideo(options: SampleVideo = {}): Promise<Buffer> {
+  return (await import('./sample-video.ts')).encodeSampleVideo(options);
+}
+
+/** Resolves once the video has been compressed and can be attached. */
+export async function uploadVideo(client: TestClient, purpose: MediaPurpose, options?: SampleVideo): Promise<MediaRef> {
+  return uploadUntilReady(client, purpose, await sampleVideo(options));
 }

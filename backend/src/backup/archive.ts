@@ -7,7 +7,8 @@ import type { Report } from '../commands/progress.ts';
 import { isStorageFull } from '../db/failures.ts';
 import { isKnownMigration } from '../db/migrations.ts';
 import { OperatorError } from '../errors.ts';
-import { mediaDir, uploadIdIn } from '../media/files.ts';
+import { uploadIdIn } from '@student-social/contract/media-rules';
+import { mediaDir } from '../media/files.ts';
 import { BACKUP_FORMAT, backupManifest, MANIFEST_FILE, tableFile, type Manifest } from './manifest.ts';
 
 /** The media paths below a data folder, or below an unpacked backup. */
@@ -18,13 +19,23 @@ export async function mediaFilesIn(dataDir: string): Promise<string[]> {
 }
 
 /** Packs the media of `dataDir` with the tables dumped in `staging`, a folder directly inside it. */
-export async function writeArchive(file: string, dataDir: string, staging: string, dump: Pick<Manifest, 'migration' | 'tables'>, report: Report): Promise<Manifest> {
+export async function writeArchive(
+  file: string,
+  dataDir: string,
+  staging: string,
+  dump: Pick<Manifest, 'migration' | 'tables'>,
+  report: Report,
+): Promise<Manifest> {
   const media = await mediaFilesIn(dataDir);
   const manifest = { format: BACKUP_FORMAT, createdAt: new Date().toISOString(), ...dump, mediaFiles: media.length };
   await writeFile(path.join(staging, MANIFEST_FILE), JSON.stringify(manifest));
 
   const prefix = `${path.basename(staging)}/`;
-  const names = [prefix + MANIFEST_FILE, ...dump.tables.map(({ name }) => tableFile(prefix, name)), ...media.map((name) => `media/${name}`)];
+  const names = [
+    prefix + MANIFEST_FILE,
+    ...dump.tables.map(({ name }) => tableFile(prefix, name)),
+    ...media.map((name) => `media/${name}`),
+  ];
   let packed = 0;
   function onWriteEntry(entry: tar.WriteEntry): void {
     entry.path = entry.path.replace(prefix, '');
@@ -38,7 +49,8 @@ export async function writeArchive(file: string, dataDir: string, staging: strin
 
 /** Unpacks a backup into `folder`, and checks that it is whole and that this release can read it. */
 export async function unpackArchive(file: string, folder: string, report: Report): Promise<Manifest> {
-  const damaged = (cause: string): OperatorError => new OperatorError(`${file} is not a whole Student Social backup (${cause})`);
+  const damaged = (cause: string): OperatorError =>
+    new OperatorError(`${file} is not a whole Student Social backup (${cause})`);
   let unpacked = 0;
   await tar
     .extract({
@@ -53,7 +65,9 @@ export async function unpackArchive(file: string, folder: string, report: Report
       throw isStorageFull(error) ? error : damaged(error.message);
     });
 
-  const found = await readFile(path.join(folder, MANIFEST_FILE), 'utf8').then(JSON.parse).catch(() => undefined);
+  const found = await readFile(path.join(folder, MANIFEST_FILE), 'utf8')
+    .then(JSON.parse)
+    .catch(() => undefined);
   const { data: manifest } = backupManifest.safeParse(found);
   if (found?.format > BACKUP_FORMAT || (manifest && !(await isKnownMigration(manifest.migration))))
     throw new OperatorError(`${file} was written by a newer release. Install that release to restore it`);

@@ -40,6 +40,8 @@ export function runChild<Result>(name: string, task: object, { seconds, signal }
 /** The worker's side of `runChild`. */
 export function serveTask<Task, Result>(work: (task: Task) => Promise<Result>): void {
   const answer = (outcome: Outcome<Result>): unknown => process.send!(outcome);
+  // These reach the whole process group. The server decides when its work ends.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
   // The server has died, and nobody waits for the result.
   process.once('disconnect', () => process.kill(process.pid, 'SIGKILL'));
   work(JSON.parse(process.argv[2]!) as Task).then(

@@ -6,7 +6,7 @@ import { mkdir, open } from 'node:fs/promises';
 import { tryLock, waitForLock } from 'fs-native-extensions';
 import { mediaDir, mediaFile } from './files.ts';
 
-export const DELETION_LOCK = 'deletion.lock';
+const DELETION_LOCK = 'deletion.lock';
 
 async function withLockFile<Result>(dataDir: string, work: (fd: number) => Promise<Result>): Promise<Result> {
   await mkdir(mediaDir(dataDir), { recursive: true });

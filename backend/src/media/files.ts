@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { Readable } from 'node:stream';
 
 /** `source` is a video as it was sent, kept until it has been compressed. */
-type Ending = 'webp' | 'small.webp' | 'mp4' | 'source';
+export const ENDINGS = ['webp', 'small.webp', 'mp4', 'source'] as const;
 
 export function mediaDir(dataDir: string): string {
   return path.join(dataDir, 'media');
@@ -21,7 +21,7 @@ export function mediaFile(dataDir: string, mediaPath: string): string {
 }
 
 /** The end of an id is random, which spreads files evenly over 256 folders. */
-export function pathFor(uploadId: string, ending: Ending): string {
+export function pathFor(uploadId: string, ending: (typeof ENDINGS)[number]): string {
   return `${uploadId.slice(-2)}/${uploadId}.${ending}`;
 }
 

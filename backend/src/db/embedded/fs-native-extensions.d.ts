@@ -1,4 +1,5 @@
 declare module 'fs-native-extensions' {
   export function tryLock(fd: number, options?: { shared?: boolean }): boolean;
+  export function tryLock(fd: number, offset: number, length: number): boolean;
   export function waitForLock(fd: number): Promise<void>;
 }

@@ -1,5 +1,6 @@
 import type { MediaRef } from '@student-social/contract/common';
 import { MEDIA_PURPOSES, UPLOAD_STATUSES } from '@student-social/contract/enums';
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userRef } from './accounts.ts';
 import { instant, primaryId } from './columns.ts';
@@ -18,5 +19,11 @@ export const uploads = pgTable(
     attachedTo: uuid(),
     createdAt: instant().notNull(),
   },
-  (t) => [index('uploads_attached').on(t.attachedTo), index('uploads_owner').on(t.ownerId)],
+  (t) => [
+    index('uploads_attached').on(t.attachedTo),
+    index('uploads_owner').on(t.ownerId),
+    index('uploads_processing')
+      .on(t.id)
+      .where(sql`${t.status} = 'processing'`),
+  ],
 );
