@@ -4,6 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { writeIconSubset } from './icon-subset.ts';
+import { writeServiceWorker } from './service-worker.ts';
 import { filesIn, FRONTEND, ROOT, runExpo } from './tools.ts';
 
 const OUTPUT = path.join(ROOT, 'dist/web');
@@ -26,7 +27,12 @@ async function precompress(file: string): Promise<void> {
 export async function buildWeb(): Promise<void> {
   const app = await filesIn(FRONTEND, NOT_SOURCE);
   const contract = await filesIn(path.join(ROOT, 'contract'), NOT_SOURCE);
-  const wanted = await fingerprint([...app, ...contract, path.join(ROOT, 'package-lock.json'), import.meta.filename]);
+  const wanted = await fingerprint([
+    ...app,
+    ...contract,
+    path.join(ROOT, 'package-lock.json'),
+    ...(await filesIn(import.meta.dirname)),
+  ]);
   if ((await readFile(STAMP, 'utf8').catch(() => '')) === wanted) return;
 
   console.log('Building the web app. The first build takes a minute or two.');
@@ -35,6 +41,7 @@ export async function buildWeb(): Promise<void> {
     path.join(FRONTEND, 'generated'),
   );
   await runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT], { NODE_ENV: 'production' });
+  await writeServiceWorker(OUTPUT);
   await Promise.all((await filesIn(OUTPUT)).filter((file) => /\.(js|html|ttf|ico)$/.test(file)).map(precompress));
   await writeFile(STAMP, wanted);
 }

@@ -2,6 +2,7 @@
  * Who may see what. Every query that returns students' content takes its conditions from here,
  * so they apply in SQL, before paging.
  */
+import type { ReportTarget } from '@student-social/contract/enums';
 import type { Removed } from '@student-social/contract/removed';
 import { and, eq, gt, inArray, ne, not, or, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from './db/database.ts';
@@ -14,6 +15,7 @@ import {
   listings,
   messages,
   posts,
+  profiles,
   reports,
   savedItems,
   stories,
@@ -112,6 +114,19 @@ export function eventBrowsable(viewerId: ViewerId): SQL {
 /** A chat stays readable through a block; only sending stops. */
 export function isChatMember(viewerId: ViewerId, chatId: SQLWrapper | string): SQL {
   return existsIn(chatMembers, eq(chatMembers.userId, viewerId), sql`${chatMembers.chatId} = ${chatId}`);
+}
+
+/** Reporting ignores blocks. A message can be reported only from inside its chat: that is how moderators come to see it. */
+export function reportable(viewerId: ViewerId, now: Date): Record<ReportTarget, SQL> {
+  return {
+    post: ne(posts.status, 'deleted'),
+    comment: ne(comments.status, 'deleted'),
+    story: all(ne(stories.status, 'deleted'), gt(stories.expiresAt, now)),
+    event: isActive(events.organiserId),
+    listing: ne(listings.status, 'deleted'),
+    user: isActive(profiles.id),
+    message: isChatMember(viewerId, messages.chatId),
+  };
 }
 
 /** An upload that an open report shows. It outlives its content. */

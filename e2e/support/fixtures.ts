@@ -27,7 +27,7 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const crashes: string[] = [];
     await provide(async (student, path = '/', options = {}) => {
-      const context = await browser.newContext({ baseURL: server.url, ...options });
+      const context = await browser.newContext({ baseURL: server.url, serviceWorkers: 'block', ...options });
       contexts.push(context);
       context.on('weberror', (failure) => crashes.push(failure.error().stack ?? failure.error().message));
       if (student)

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CropHost } from '@/components/media/crop-host';
 import { ViewerHost } from '@/components/media/viewer-host';
+import { ReportSheet } from '@/components/safety/report-sheet';
 import { BrandMark } from '@/components/shell/brand-mark';
 import { MenuHost } from '@/components/shell/menu-host';
 import { QuestionHost } from '@/components/shell/question-host';
@@ -52,6 +53,7 @@ export function AppRoot(): ReactElement {
         )}
         <ViewerHost />
         <CropHost />
+        <ReportSheet />
         <MenuHost />
         <QuestionHost />
         <ToastHost />

@@ -1,5 +1,6 @@
 import { watchConnectivity } from './connectivity';
 import { eraseMediaAtSignOut } from './device-media';
+import { takeWaitingRelease } from './offline-copy';
 import { restoreSession } from './session';
 import { keepSocketConnected } from './socket';
 import { storeCachePerAccount } from './stored-cache';
@@ -10,4 +11,5 @@ export function startServices(): void {
   watchConnectivity();
   keepSocketConnected();
   void restoreSession();
+  void takeWaitingRelease();
 }

@@ -4,13 +4,12 @@ import { HomeView } from '@/app/feed/home-screen';
 import { LiveChats } from '@/components/shell/live-chats';
 import { ScreenLayer } from '@/components/shell/screen-layer';
 import { TabBar, type TabName } from '@/components/shell/tab-bar';
+import { AFTER_FIRST_CARDS_MS } from '@/constants/app';
 import { useLiveBadges } from '@/hooks/use-badges';
 import { useIsWide } from '@/hooks/use-layout';
+import { useOfflineCopy } from '@/hooks/use-offline-copy';
 import type { TabParams } from '@/lib/screens';
 import { LaterScreen, loadLaterScreens } from './later';
-
-/** Long enough for the first cards and their pictures to have the link to themselves. */
-const PREFETCH_AFTER_MS = 3000;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -36,8 +35,9 @@ function Capsule({ state, navigation }: BottomTabBarProps): ReactElement | null 
 
 export function MainTabs(): ReactElement {
   useLiveBadges();
+  useOfflineCopy();
   useEffect(() => {
-    const timer = setTimeout(loadLaterScreens, PREFETCH_AFTER_MS);
+    const timer = setTimeout(loadLaterScreens, AFTER_FIRST_CARDS_MS);
     return () => clearTimeout(timer);
   }, []);
 

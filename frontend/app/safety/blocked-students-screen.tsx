@@ -1,12 +1,55 @@
-// PENDING
+import type { Person } from '@student-social/contract/common';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Screen } from '@/components/shell/screen';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { usePaged } from '@/hooks/use-paged';
+import { unblockAction } from '@/hooks/use-safety';
+import { layout } from '@/styles/primitives';
+
+function BlockedRow({ person }: { person: Person }): ReactElement {
+  return (
+    <View style={[layout.card, layout.row]}>
+      {/* Their picture is not served across a block. */}
+      <Avatar person={{ ...person, avatarUrl: null }} />
+      <View style={layout.fill}>
+        <Text variant="strong" numberOfLines={2}>
+          {person.displayName}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          @{person.handle}
+        </Text>
+      </View>
+      <Button
+        kind="outline"
+        label="Unblock"
+        aria-label={`Unblock ${person.displayName}`}
+        onPress={unblockAction(person).run}
+      />
+    </View>
+  );
+}
 
 export function BlockedStudentsView(): ReactElement {
+  const list = usePaged('GET /me/blocks', { query: {} });
   return (
     <Screen title="Blocked students">
-      <EmptyState icon="construct-outline" title="Blocked students" />
+      <PagedList
+        list={list}
+        skeleton="row"
+        renderItem={({ item }) => <BlockedRow person={item} />}
+        empty={
+          <EmptyState
+            icon="ban-outline"
+            title="You haven't blocked anyone"
+            message="You can block a student from their profile, a post or a chat."
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -45,7 +45,7 @@ function VisiblePost({ post, whole, onDeleted, onComment }: Props<Post>): ReactE
         (whole ? (
           <LinkedText text={post.text} testID="post-text" />
         ) : (
-          <FoldedText id={post.id} text={post.text} testID="post-text" onPress={openPost} />
+          <FoldedText id={post.id} text={post.text} testID="post-text" />
         ))}
       {post.media.length > 0 && <MediaGallery media={post.media} />}
       <PostActions post={post} onComment={onComment ?? openPost} />

@@ -5,12 +5,15 @@ import { useColumn, useCoveredFoot } from '@/hooks/use-layout';
 import type { Paged } from '@/hooks/use-paged';
 import { colors, sizes, space } from '@/styles/tokens';
 import { Button } from './button';
+import { RevealableRow } from './reveal-row';
 import { ErrorState, Skeleton } from './states';
 
 export interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   list: Paged<Item>;
   empty: ReactElement;
   skeleton?: 'card' | 'row';
+  /** How much of the list's top something pinned lies over. */
+  coveredTop?: number;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -36,6 +39,8 @@ export function PagedList<Item>({
   list,
   empty,
   skeleton,
+  coveredTop,
+  renderItem,
   contentContainerStyle,
   ...props
 }: PagedListProps<Item>): ReactElement {
@@ -48,6 +53,11 @@ export function PagedList<Item>({
     <FlashList
       data={list.items}
       keyExtractor={(item) => (item as { id: string }).id}
+      renderItem={(row) => (
+        <RevealableRow index={row.index} coveredTop={coveredTop}>
+          {renderItem?.(row)}
+        </RevealableRow>
+      )}
       ItemSeparatorComponent={Gap}
       ListEmptyComponent={list.loading || list.error ? waiting : empty}
       ListFooterComponent={<NextPage list={list} />}

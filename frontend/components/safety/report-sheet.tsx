@@ -1,0 +1,94 @@
+import { REPORT_REASONS } from '@student-social/contract/enums';
+import { TEXT_LIMITS } from '@student-social/contract/limits';
+import type { Report } from '@student-social/contract/safety';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { ErrorText, Field, FieldFrame } from '@/components/ui/field';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useSendReport } from '@/hooks/use-safety';
+import { failedWith, messageOf } from '@/lib/api-error';
+import { labelOf } from '@/lib/format';
+import { askToConfirm, showToast } from '@/stores/overlays';
+import { useReportTargetStore, type Reported } from '@/stores/report-target';
+import { layout } from '@/styles/primitives';
+
+function close(): void {
+  useReportTargetStore.setState({ target: null });
+}
+
+function ReportForm({ target }: { target: Reported }): ReactElement {
+  const [reason, setReason] = useState<Report['reason']>();
+  const [reasonMissing, setReasonMissing] = useState(false);
+  const [note, setNote] = useState('');
+  const [asking, setAsking] = useState(false);
+  const { mutate, error, isPending } = useSendReport();
+  const noteError = failedWith(error, 'invalid') ? error.fields.note : undefined;
+
+  function send(): void {
+    if (!reason) return setReasonMissing(true);
+    function onSuccess(): void {
+      close();
+      showToast('Thanks. A moderator will look at it');
+    }
+    mutate({ ...target, reason, note }, { onSuccess });
+  }
+
+  async function leave(): Promise<void> {
+    if (note.trim() === '') return close();
+    setAsking(true);
+    if (
+      await askToConfirm({
+        title: 'Discard this report?',
+        message: "Your note won't be sent.",
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep writing',
+      })
+    )
+      close();
+    setAsking(false);
+  }
+
+  return (
+    <Sheet
+      visible={!asking}
+      title={`Report this ${target.targetType === 'user' ? 'student' : target.targetType}`}
+      onClose={() => void leave()}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>
+        <Text tone="muted">Moderators get a copy of it. The other student is not told who reported.</Text>
+        <FieldFrame label="Reason" error={reasonMissing && !reason ? 'Choose a reason' : undefined}>
+          <View role="radiogroup" aria-label="Reason" style={layout.wrap}>
+            {REPORT_REASONS.map((value) => (
+              <Chip
+                key={value}
+                role="radio"
+                label={labelOf(value)}
+                selected={value === reason}
+                onPress={() => setReason(value)}
+              />
+            ))}
+          </View>
+        </FieldFrame>
+        <Field
+          label="Note (optional)"
+          multiline
+          value={note}
+          onChangeText={setNote}
+          limit={TEXT_LIMITS.reportNote.max}
+          error={noteError}
+        />
+        <ErrorText message={error && !noteError ? messageOf(error) : undefined} />
+        <Button label="Send report" busy={isPending} onPress={send} />
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+/** Draws `reportAction`. */
+export function ReportSheet(): ReactElement | null {
+  const target = useReportTargetStore((state) => state.target);
+  return target && <ReportForm key={target.targetId} target={target} />;
+}
