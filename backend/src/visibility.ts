@@ -4,7 +4,7 @@
  */
 import type { ReportTarget } from '@student-social/contract/enums';
 import type { Removed } from '@student-social/contract/removed';
-import { and, eq, gt, inArray, ne, not, or, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, inArray, not, or, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from './db/database.ts';
 import {
   blocks,
@@ -31,6 +31,9 @@ const all = (...conditions: (SQL | undefined)[]): SQL => and(...conditions) as S
 const anyOf = (...conditions: (SQL | undefined)[]): SQL => or(...conditions) as SQL;
 const existsIn = (table: SQLWrapper, ...conditions: SQL[]): SQL =>
   sql`exists (select 1 from ${table} where ${all(...conditions)})`;
+
+/** Not a parameter: a prepared query's generic plan would then expect no rows, and read the whole table. */
+const notDeleted = (status: SQLWrapper): SQL => sql`${status} <> 'deleted'`;
 
 function blockedEitherWay(viewerId: ViewerId): SQL {
   return sql`select ${blocks.blockedId} as id from ${blocks} where ${blocks.blockerId} = ${viewerId}
@@ -61,16 +64,16 @@ export async function blockedIds(db: Queryable, userId: string): Promise<string[
 // "Readable" includes hidden records: pass each through `unlessHidden`. "Browsable" leaves them out.
 
 export function postReadable(viewerId: ViewerId): SQL {
-  return all(ne(posts.status, 'deleted'), canSeeStudent(viewerId, posts.authorId));
+  return all(notDeleted(posts.status), canSeeStudent(viewerId, posts.authorId));
 }
 
 /** Of a post that is readable. */
 export function commentReadable(viewerId: ViewerId): SQL {
-  return all(ne(comments.status, 'deleted'), canSeeStudent(viewerId, comments.authorId));
+  return all(notDeleted(comments.status), canSeeStudent(viewerId, comments.authorId));
 }
 
 export function storyReadable(viewerId: ViewerId, now: Date | Placeholder): SQL {
-  return all(ne(stories.status, 'deleted'), gt(stories.expiresAt, now), canSeeStudent(viewerId, stories.authorId));
+  return all(notDeleted(stories.status), gt(stories.expiresAt, now), canSeeStudent(viewerId, stories.authorId));
 }
 
 export function storyBrowsable(viewerId: ViewerId, now: Date): SQL {
@@ -78,7 +81,7 @@ export function storyBrowsable(viewerId: ViewerId, now: Date): SQL {
 }
 
 export function listingReadable(viewerId: ViewerId): SQL {
-  return all(ne(listings.status, 'deleted'), canSeeStudent(viewerId, listings.sellerId));
+  return all(notDeleted(listings.status), canSeeStudent(viewerId, listings.sellerId));
 }
 
 export function listingBrowsable(viewerId: ViewerId): SQL {
@@ -119,11 +122,11 @@ export function isChatMember(viewerId: ViewerId, chatId: SQLWrapper | string): S
 /** Reporting ignores blocks. A message can be reported only from inside its chat: that is how moderators come to see it. */
 export function reportable(viewerId: ViewerId, now: Date): Record<ReportTarget, SQL> {
   return {
-    post: ne(posts.status, 'deleted'),
-    comment: ne(comments.status, 'deleted'),
-    story: all(ne(stories.status, 'deleted'), gt(stories.expiresAt, now)),
+    post: notDeleted(posts.status),
+    comment: notDeleted(comments.status),
+    story: all(notDeleted(stories.status), gt(stories.expiresAt, now)),
     event: isActive(events.organiserId),
-    listing: ne(listings.status, 'deleted'),
+    listing: notDeleted(listings.status),
     user: isActive(profiles.id),
     message: isChatMember(viewerId, messages.chatId),
   };
