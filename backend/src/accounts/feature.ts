@@ -2,6 +2,8 @@ import type { Feature } from '../feature.ts';
 import { assertSameOrigin, sessionCookieOptions } from '../http/credentials.ts';
 import { endSession } from '../sessions.ts';
 import { forgetExpiredCodes, sendCode, SIGN_IN } from './codes.ts';
+import { deleteAccount } from './deletion.ts';
+import { eraseDeletedAccounts } from './erasure.ts';
 import { findMe } from './me.ts';
 import { changePassword } from './passwords.ts';
 import { isHandleFree, saveProfile } from './profile.ts';
@@ -32,6 +34,11 @@ export const accountsFeature: Feature = {
 
     route('GET /me', ({ viewer }) => findMe(ctx, viewer.id));
 
+    route('DELETE /me', async ({ viewer, reply }) => {
+      await deleteAccount(ctx, viewer.id);
+      reply.clearCookie(ctx.cookieName, sessionCookieOptions(ctx));
+    });
+
     route('PUT /me/profile', async ({ viewer, body }) => {
       await saveProfile(ctx, viewer.id, body);
       return findMe(ctx, viewer.id);
@@ -60,5 +67,5 @@ export const accountsFeature: Feature = {
     route('GET /operator', async () => ({ contact: ctx.config.operatorContact ?? null }));
   },
 
-  jobs: [forgetExpiredCodes],
+  jobs: [forgetExpiredCodes, eraseDeletedAccounts],
 };

@@ -19,11 +19,7 @@ export function AvatarPicker({ profile }: { profile: ProfileForm }): ReactElemen
       <View aria-hidden style={[styles.disc, layout.centre]}>
         {!hasPhoto && <Icon name="person" size="xl" />}
         {kept && <MediaImage path={kept} style={StyleSheet.absoluteFill} />}
-        {avatar && (
-          <View style={StyleSheet.absoluteFill}>
-            <AttachmentPreview attachment={avatar} />
-          </View>
-        )}
+        {avatar && <AttachmentPreview attachment={avatar} />}
       </View>
       <View style={[layout.fill, layout.wrap]}>
         <Button
