@@ -2,10 +2,10 @@ import { STORY, VIDEO_LIMITS } from '@student-social/contract/limits';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AttachmentPreview, UploadProgress } from '@/components/media/attachment-strip';
+import { MediaButton } from '@/components/media/over-media';
 import { FootBar, Screen, ScrollBody } from '@/components/shell/screen';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/field';
-import { IconButton } from '@/components/ui/icon-button';
 import { EmptyState } from '@/components/ui/states';
 import { useGo, useGoBack } from '@/hooks/use-go';
 import { useOnline } from '@/hooks/use-online';
@@ -26,10 +26,10 @@ export function AddStoryView(): ReactElement {
         <>
           <View style={styles.stage}>
             <View style={styles.preview}>
-              <AttachmentPreview attachment={attachment} />
-              <IconButton
+              <AttachmentPreview attachment={attachment} fit="contain" />
+              <MediaButton
                 icon="close"
-                color="surface"
+
                 label="Remove"
                 disabled={sharing}
                 onPress={discard}
@@ -81,11 +81,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.black,
   },
-  remove: {
-    position: 'absolute',
-    top: space.sm,
-    right: space.sm,
-    borderRadius: radii.full,
-    backgroundColor: colors.overMedia,
-  },
+  remove: { position: 'absolute', top: space.sm, right: space.sm },
 });
