@@ -47,6 +47,13 @@ export type CampusEvent = z.infer<typeof campusEvent>;
 export const eventOrRemoved = z.union([campusEvent, removed]);
 export type EventOrRemoved = z.infer<typeof eventOrRemoved>;
 
+/** Why an event takes no answers or edits. */
+export const CLOSED_EVENT = {
+  hidden: 'A moderator removed this event',
+  cancelled: 'This event was cancelled',
+  ended: 'This event has ended',
+};
+
 const category = z.enum(EVENT_CATEGORIES, 'Choose a category');
 const capacityRule = `Capacity is a whole number from 1 to ${formatCount(MAX_EVENT_CAPACITY)}`;
 

@@ -39,3 +39,8 @@ export function age(time: string, now = new Date()): string {
 export function labelOf(value: string): string {
   return value.charAt(0).toUpperCase() + value.slice(1).replaceAll('_', ' ');
 }
+
+/** An enum's values as the options of a choice. */
+export function choicesOf(values: readonly string[]): { value: string; label: string }[] {
+  return values.map((value) => ({ value, label: labelOf(value) }));
+}

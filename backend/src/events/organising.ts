@@ -11,6 +11,7 @@ import { eventResponses, events } from '../db/schema/index.ts';
 import { searchVector } from '../db/search.ts';
 import { invalidField, Refusal } from '../errors.ts';
 import { setAttachments } from '../media/attachments.ts';
+import { notifyEventCancelled } from '../notifications/notify.ts';
 import type { Viewer } from '../sessions.ts';
 import { lockEvent, type StoredEvent } from './records.ts';
 import { assertScheduled } from './status.ts';
@@ -109,11 +110,16 @@ export function editEvent(
 
 /** Cancelling again succeeds and tells nobody, so a retry is safe. */
 export async function cancelEvent(ctx: Context, organiser: Viewer, id: string): Promise<void> {
-  await ctx.db.transaction(async (tx) => {
+  const answers = await ctx.db.transaction(async (tx) => {
     const event = await lockOwnEvent(tx, organiser, id);
     if (event.cancelled) return [];
     assertScheduled(event, ctx.clock.now());
     await tx.update(events).set({ cancelled: true }).where(eq(events.id, id));
     return tx.select({ userId: eventResponses.userId }).from(eventResponses).where(eq(eventResponses.eventId, id));
+  });
+  await notifyEventCancelled(ctx, {
+    eventId: id,
+    organiserId: organiser.id,
+    userIds: answers.map(({ userId }) => userId),
   });
 }

@@ -1,4 +1,4 @@
-import type { CampusEvent } from '@student-social/contract/events';
+import { CLOSED_EVENT, type CampusEvent } from '@student-social/contract/events';
 import { Refusal } from '../errors.ts';
 
 interface Facts {
@@ -6,12 +6,6 @@ interface Facts {
   cancelled: boolean;
   endsAt: Date;
 }
-
-const CLOSED = {
-  hidden: 'A moderator removed this event',
-  cancelled: 'This event was cancelled',
-  ended: 'This event has ended',
-};
 
 /** Worked out on every read, so an event ends on time with no job. */
 export function statusOf({ hidden, cancelled, endsAt }: Facts, now: Date): CampusEvent['status'] {
@@ -23,5 +17,5 @@ export function statusOf({ hidden, cancelled, endsAt }: Facts, now: Date): Campu
 /** Only a scheduled event can be answered, edited or cancelled. */
 export function assertScheduled(event: Facts, now: Date): void {
   const status = statusOf(event, now);
-  if (status !== 'scheduled') throw new Refusal('conflict', CLOSED[status]);
+  if (status !== 'scheduled') throw new Refusal('conflict', CLOSED_EVENT[status]);
 }

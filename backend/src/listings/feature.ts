@@ -1,3 +1,4 @@
+import { announceListingChange } from '../chats/announce.ts';
 import type { Feature } from '../feature.ts';
 import { browseListings } from './browse.ts';
 import { findListing } from './records.ts';
@@ -15,16 +16,19 @@ export const listingsFeature: Feature = {
 
     route('PATCH /listings/:id', async ({ viewer, params: { id }, body }) => {
       await editListing(ctx, viewer, id, body);
+      await announceListingChange(ctx, id);
       return findListing(ctx, viewer, id);
     });
 
     route('PUT /listings/:id/status', async ({ viewer, params: { id }, body }) => {
       await setListingStatus(ctx, viewer, id, body.status);
+      await announceListingChange(ctx, id);
       return findListing(ctx, viewer, id);
     });
 
     route('DELETE /listings/:id', async ({ viewer, params: { id } }) => {
       await deleteListing(ctx, viewer, id);
+      await announceListingChange(ctx, id);
     });
   },
 };

@@ -1,12 +1,39 @@
-// PENDING
+import { isRemoved } from '@student-social/contract/removed';
 import type { ReactElement } from 'react';
+import { ListingEditor } from '@/components/marketplace/listing-editor';
+import { WithDrafts } from '@/components/shell/draft-frame';
 import { Screen } from '@/components/shell/screen';
-import { EmptyState } from '@/components/ui/states';
+import { EmptyState, Loaded } from '@/components/ui/states';
+import { useDetail } from '@/hooks/use-detail';
+import type { ListingSource } from '@/hooks/use-listing-form';
+import { useMe } from '@/hooks/use-me';
+import type { ScreenProps } from '@/lib/screens';
 
-export function ListingFormView(): ReactElement {
+function Editor(source: ListingSource): ReactElement {
+  return <WithDrafts>{(restart) => <ListingEditor {...source} onRestart={restart} />}</WithDrafts>;
+}
+
+function FromOwnListing({ id, use }: { id: string; use: keyof ListingSource }): ReactElement {
+  const me = useMe();
+  const query = useDetail('GET /listings/:id', id);
   return (
-    <Screen title="Sell">
-      <EmptyState icon="construct-outline" title="Sell" />
+    <Loaded query={query}>
+      {(listing) => {
+        if (isRemoved(listing)) return <EmptyState icon="eye-off-outline" title="Content removed" />;
+        if (listing.sellerId !== me.id)
+          return <EmptyState icon="lock-closed-outline" title="Only the seller can change this listing" />;
+        return <Editor {...{ [use]: listing }} />;
+      }}
+    </Loaded>
+  );
+}
+
+export function ListingFormView({ route }: ScreenProps<'ListingForm'>): ReactElement {
+  const { id, from } = route.params ?? {};
+  const sourceId = id ?? from;
+  return (
+    <Screen title={id ? 'Edit listing' : 'New listing'}>
+      {sourceId ? <FromOwnListing key={sourceId} id={sourceId} use={id ? 'editing' : 'sellingAgain'} /> : <Editor />}
     </Screen>
   );
 }

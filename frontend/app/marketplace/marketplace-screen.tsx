@@ -1,12 +1,113 @@
-// PENDING
-import type { ReactElement } from 'react';
+import { LISTING_CATEGORIES, type ListingCategory, type ListingCondition } from '@student-social/contract/enums';
+import { TEXT_LIMITS } from '@student-social/contract/limits';
+import type { Listing } from '@student-social/contract/listings';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PlaceChip } from '@/components/campuses/place-sheet';
+import { ConditionChip } from '@/components/marketplace/condition-chip';
+import { ListingTile, TILE_MARGIN } from '@/components/marketplace/listing-tile';
+import { PriceChip, type PriceRange } from '@/components/marketplace/price-chip';
 import { TabScreen } from '@/components/shell/tab-screen';
+import { Button } from '@/components/ui/button';
+import { SearchBox } from '@/components/ui/field';
+import { FilterChips } from '@/components/ui/filter-chips';
+import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
+import { useDebounced } from '@/hooks/use-debounced';
+import { useGo } from '@/hooks/use-go';
+import { useColumn } from '@/hooks/use-layout';
+import { useListTop } from '@/hooks/use-list-top';
+import { usePaged } from '@/hooks/use-paged';
+import { usePlaceParam } from '@/hooks/use-place-param';
+import { EVERYWHERE, placeKey } from '@/lib/places';
+import type { ScreenProps } from '@/lib/screens';
+import { layout } from '@/styles/primitives';
+import { space } from '@/styles/tokens';
 
-export function MarketplaceView(): ReactElement {
+const TILE_WIDTH = 180;
+
+interface Filters {
+  category?: ListingCategory;
+  condition?: ListingCondition;
+  price?: PriceRange;
+}
+
+export function MarketplaceView({ route }: ScreenProps<'Marketplace'>): ReactElement {
+  const go = useGo();
+  const { width, gutter } = useColumn();
+  const [place, setPlace] = usePlaceParam(route.params);
+  const [typed, setTyped] = useState('');
+  const [filters, setFilters] = useState<Filters>({});
+  const listRef = useListTop<Listing>(placeKey(place));
+
+  const { price = {}, ...choices } = filters;
+  const q = useDebounced(typed.trim()) || undefined;
+  const query = { q, ...choices, ...place, minPrice: price.minPrice?.toString(), maxPrice: price.maxPrice?.toString() };
+  const list = usePaged('GET /listings', { query });
+  const narrow = (change: Filters): void => setFilters({ ...filters, ...change });
+  const sell = (): void => go.navigate('ListingForm');
+
+  function clear(): void {
+    setTyped('');
+    setFilters({});
+    setPlace(EVERYWHERE);
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <SearchBox
+        label="Search the marketplace"
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={TEXT_LIMITS.search.max}
+      />
+      <View>
+        <FilterChips
+          values={LISTING_CATEGORIES}
+          value={filters.category}
+          onChange={(category) => narrow({ category })}
+        />
+        <View style={layout.wrap}>
+          <PlaceChip value={place} onChange={setPlace} />
+          <PriceChip value={price} onChange={(range) => narrow({ price: range })} />
+          <ConditionChip value={filters.condition} onChange={(condition) => narrow({ condition })} />
+        </View>
+      </View>
+    </View>
+  );
+
+  const empty = Object.values(query).some(Boolean) ? (
+    <EmptyState
+      icon="search"
+      title="No listings match"
+      message="Try fewer words, a wider price range or another campus."
+    >
+      <Button kind="outline" label="Clear filters" onPress={clear} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="pricetags-outline"
+      title="No listings match"
+      message="Nothing is on sale yet. Somebody needs last semester's textbooks."
+    >
+      <Button label="List the first item" onPress={sell} />
+    </EmptyState>
+  );
+
   return (
-    <TabScreen>
-      <EmptyState icon="construct-outline" title="Marketplace" />
+    <TabScreen add={{ label: 'New listing', onPress: sell }}>
+      <PagedList
+        ref={listRef}
+        list={list}
+        numColumns={Math.max(2, Math.floor(width / TILE_WIDTH))}
+        renderItem={({ item }) => <ListingTile listing={item} />}
+        ListHeaderComponent={header}
+        ItemSeparatorComponent={null}
+        empty={empty}
+        contentContainerStyle={{ paddingHorizontal: gutter - TILE_MARGIN }}
+      />
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: space.xs, paddingHorizontal: TILE_MARGIN } });

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { CampusEvent, EventFields, EventOrRemoved } from '@student-social/contract/events';
+import { emptyEvent, eventForm, eventValues, type EventOutput, type EventValues } from '@/lib/event-form';
+import { noteEventSaved } from '@/services/event-cache';
+import { callApi } from '@/services/http';
+import { forgetFormDraft, type FormDraft } from '@/stores/form-drafts';
+import { showToast } from '@/stores/overlays';
+import { useAttachments, type Attachments } from './use-attachments';
+import { useDraftForm, type DraftForm } from './use-draft-form';
+import { useGo, useGoBack } from './use-go';
+import { useMe } from './use-me';
+
+interface EventFormState {
+  draft: DraftForm<EventValues, EventOutput>;
+  uploads: Attachments;
+  discard(): void;
+}
+
+function edit(id: string, body: EventFields): Promise<EventOrRemoved> {
+  return callApi('PATCH /events/:id', { params: { id }, body });
+}
+
+async function create(body: EventFields, { clientId, sent }: Omit<FormDraft, 'values'>): Promise<EventOrRemoved> {
+  const event = await callApi('POST /events', { body: { ...body, clientId } });
+  // If an earlier try got through, this is its record, without what was changed since.
+  return sent && event.status === 'scheduled' ? edit(event.id, body) : event;
+}
+
+export function useEventForm(editing: CampusEvent | undefined): EventFormState {
+  const go = useGo();
+  const goBack = useGoBack();
+  const { campusId } = useMe();
+  const uploads = useAttachments('event');
+  const key = `event:${editing?.id ?? 'new'}`;
+
+  const draft = useDraftForm<EventValues, EventOutput>({
+    key,
+    resolver: zodResolver(eventForm(editing)),
+    initial: editing ? eventValues(editing) : emptyEvent(campusId),
+    async send({ cover, ...details }, attempt) {
+      const paths = await uploads.upload(cover);
+      if (!paths) return false;
+      const body = { ...details, coverPath: paths[0] ?? null };
+      const event = await (editing ? edit(editing.id, body) : create(body, attempt));
+      uploads.discard(cover);
+      noteEventSaved(event);
+      showToast(editing ? 'Event saved' : 'Your event is up');
+      if (!go.isFocused()) return true;
+      if (editing) goBack();
+      else go.replace('EventDetail', { id: event.id });
+      return true;
+    },
+  });
+
+  function discard(): void {
+    uploads.discard(draft.form.getValues('cover'));
+    forgetFormDraft(key);
+  }
+
+  return { draft, uploads, discard };
+}
