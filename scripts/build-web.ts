@@ -12,7 +12,7 @@ const STAMP = path.join(ROOT, 'dist/web.stamp');
 const NOT_SOURCE = /^(\.|node_modules$|generated$|testing$|android$|ios$)|\.test\.tsx?$/;
 
 async function fingerprint(files: string[]): Promise<string> {
-  const hash = createHash('sha256').update(process.env.SENTRY_DSN ?? '');
+  const hash = createHash('sha256');
   for (const file of files) hash.update(path.relative(ROOT, file)).update(await readFile(file));
   return hash.digest('hex');
 }

@@ -1,5 +1,6 @@
-// PENDING
+import { useSendQueue } from '@/stores/chats';
+
 /** How many chat messages are still waiting to be sent. */
 export function useUnsentCount(): number {
-  return 0;
+  return useSendQueue(({ queue }) => queue.length);
 }

@@ -27,6 +27,12 @@ function followSession(): void {
   if (wanted && !socket.active) socket.connect();
 }
 
+/** Gives up on a connection that has gone silent, and makes a new one. */
+export function reopenSocket(): void {
+  socket.disconnect();
+  followSession();
+}
+
 /** The server closed or refused the socket, so the session may be over. */
 function checkSession(): void {
   if (socket.active) return;

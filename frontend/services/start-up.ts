@@ -1,4 +1,5 @@
 import { watchConnectivity } from './connectivity';
+import { startCrashReports } from './crash-reports';
 import { eraseMediaAtSignOut } from './device-media';
 import { takeWaitingRelease } from './offline-copy';
 import { restoreSession } from './session';
@@ -6,6 +7,7 @@ import { keepSocketConnected } from './socket';
 import { storeCachePerAccount } from './stored-cache';
 
 export function startServices(): void {
+  startCrashReports();
   storeCachePerAccount();
   eraseMediaAtSignOut();
   watchConnectivity();

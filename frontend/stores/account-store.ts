@@ -1,6 +1,7 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { accountStorage, onAccountChange } from '@/services/account-storage';
+import { onOtherTabChange } from '@/services/other-tabs';
 
 /**
  * A store that is kept on the device for the signed-in account, and emptied at sign-out.
@@ -9,6 +10,7 @@ import { accountStorage, onAccountChange } from '@/services/account-storage';
 export function createAccountStore<State extends object>(
   name: string,
   initial: State,
+  { followOtherTabs = false } = {},
 ): UseBoundStore<StoreApi<State & { restored: boolean }>> {
   const empty = { ...initial, restored: false };
   const store = create<State & { restored: boolean }>()(
@@ -21,5 +23,7 @@ export function createAccountStore<State extends object>(
     }),
   );
   onAccountChange({ open: () => store.persist.rehydrate(), close: () => void store.setState(empty, true) });
+  // Without this, a tab's next write replaces what another tab stored.
+  if (followOtherTabs) onOtherTabChange([`:${name}`], () => void store.persist.rehydrate());
   return store;
 }

@@ -1,6 +1,7 @@
 import type { Chat } from '@student-social/contract/chats';
 import type { MediaRef, Page, PageQuery } from '@student-social/contract/common';
 import type { SaleStatus } from '@student-social/contract/enums';
+import { toNad } from '@student-social/contract/money';
 import { and, desc, eq, gt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../context.ts';
@@ -59,7 +60,7 @@ function pinnedListing(viewer: Viewer, { listing, listingPhoto, listingShown }: 
   const { priceCents, hidden, status, ...rest } = listing;
   return unlessHidden(viewer, {
     ...rest,
-    priceNad: priceCents / 100,
+    priceNad: toNad(priceCents),
     photo: listingPhoto,
     status: hidden ? ('hidden' as const) : (status as SaleStatus),
   });

@@ -66,7 +66,7 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
   });
   await app.register(cookie);
   await serveApiDocs(app);
-  await serveWebApp(app);
+  await serveWebApp(app, sentryDsn);
 
   await app.register(
     async (api) => {

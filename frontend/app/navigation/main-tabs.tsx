@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { createRef, useEffect, useImperativeHandle, type ReactElement } from 'react';
 import { HomeView } from '@/app/feed/home-screen';
+import { CrashBoundary } from '@/components/shell/crash-boundary';
 import { LiveChats } from '@/components/shell/live-chats';
 import { ScreenLayer } from '@/components/shell/screen-layer';
 import { TabBar, type TabName } from '@/components/shell/tab-bar';
@@ -48,7 +49,7 @@ export function MainTabs(): ReactElement {
         backBehavior="history"
         tabBar={(props) => <Capsule {...props} />}
         screenOptions={({ route }) => ({ headerShown: false, title: route.name })}
-        screenLayout={({ children }) => <ScreenLayer>{children}</ScreenLayer>}
+        screenLayout={({ children }) => <ScreenLayer><CrashBoundary>{children}</CrashBoundary></ScreenLayer>}
       >
         <Tab.Screen name="Home" component={HomeView} />
         <Tab.Screen name="Events" component={LaterScreen} />

@@ -8,6 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CrashBoundary } from '@/components/shell/crash-boundary';
 import { ScreenLayer } from '@/components/shell/screen-layer';
 import { TabBar, type TabName } from '@/components/shell/tab-bar';
 import { useIsWide } from '@/hooks/use-layout';
@@ -89,7 +90,7 @@ export function RootStack(): ReactElement {
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={{ headerShown: false }}
       layout={(props) => <RailFrame {...props} />}
-      screenLayout={({ children }) => <ScreenLayer>{children}</ScreenLayer>}
+      screenLayout={({ children }) => <ScreenLayer><CrashBoundary>{children}</CrashBoundary></ScreenLayer>}
     >
       {hasProfile ? (
         <Stack.Group navigationKey={accountId}>

@@ -1,0 +1,36 @@
+import type { Chat } from '@student-social/contract/chats';
+import { isRemoved } from '@student-social/contract/removed';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MediaImage } from '@/components/media/media-image';
+import { Icon } from '@/components/ui/icon';
+import { layout } from '@/styles/primitives';
+import { colors, radii, sizes } from '@/styles/tokens';
+
+export function ListingThumbnail({ listing }: Pick<Chat, 'listing'>): ReactElement {
+  const shown = listing && !isRemoved(listing) ? listing : null;
+  return (
+    <View style={[styles.frame, layout.centre]}>
+      {shown?.photo ? (
+        <MediaImage
+          path={shown.photo.thumbPath ?? shown.photo.path}
+          blurhash={shown.photo.blurhash}
+          accessibilityLabel={`Photo of ${shown.title}`}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="pricetag-outline" color="muted" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: sizes.avatar.lg,
+    height: sizes.avatar.lg,
+    overflow: 'hidden',
+    borderRadius: radii.md,
+    backgroundColor: colors.tag,
+  },
+});

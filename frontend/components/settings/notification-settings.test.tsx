@@ -1,0 +1,77 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import { notifyOfMessage } from '@/services/push';
+import { pushGateway } from '@/services/push-gateway';
+import { usePushStore } from '@/stores/push';
+import { answerRequests, renderInApp } from '@/testing/render';
+import { NotificationSettings } from './notification-settings';
+
+const MESSAGE = { chatId: 'chat', text: 'Is it\nstill there?' };
+const CHAT = { id: 'chat', other: { displayName: 'Sample Buyer' }, listingId: 'book', listing: { title: 'Book' } };
+
+function systemAnswers(before, whenAsked = before) {
+  const permission = (status) => ({ status, granted: status === 'granted' });
+  Notifications.getPermissionsAsync.mockResolvedValue(permission(before));
+  Notifications.requestPermissionsAsync.mockImplementation(async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue(permission(whenAsked));
+    return permission(whenAsked);
+  });
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.spyOn(console, 'info').mockImplementation(() => {});
+  usePushStore.setState({ wanted: true });
+});
+
+test('switching on asks for permission, posts the token, and a test can be sent', async () => {
+  const posted = [];
+  answerRequests({ 'POST /me/devices': (_url, { body }) => posted.push(JSON.parse(body)) && {} });
+  systemAnswers('undetermined', 'granted');
+  renderInApp(<NotificationSettings />);
+  fireEvent(screen.getByLabelText('Message notifications'), 'valueChange', true);
+  await waitFor(() => expect(screen.getByLabelText('Message notifications')).toHaveProp('value', true));
+  expect(posted).toEqual([{ token: expect.stringMatching(/^local-/), platform: Platform.OS }]);
+  expect(await pushGateway.register()).toEqual(posted[0]);
+
+  fireEvent.press(screen.getByText('Send a test notification'));
+  await waitFor(() => expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1));
+});
+
+test("a refusal is explained, leads to the phone's settings, and raises nothing", async () => {
+  const requests = answerRequests({});
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  systemAnswers('undetermined', 'denied');
+  renderInApp(<NotificationSettings />);
+  fireEvent(screen.getByLabelText('Message notifications'), 'valueChange', true);
+  expect(await screen.findByText(/Allow notifications in your phone's settings/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Open phone settings'));
+  expect(openSettings).toHaveBeenCalled();
+
+  await notifyOfMessage(MESSAGE);
+  expect(requests).not.toHaveBeenCalled();
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test('a message raises one notification per chat, unless the switch is off', async () => {
+  answerRequests({ 'GET /chats/chat': CHAT });
+  systemAnswers('granted');
+  await notifyOfMessage(MESSAGE);
+  usePushStore.setState({ wanted: false });
+  await notifyOfMessage(MESSAGE);
+
+  const content = { title: 'Sample Buyer · Book', body: 'Is it still there?', data: { chatId: 'chat' } };
+  expect(Notifications.scheduleNotificationAsync.mock.calls).toEqual([
+    [{ identifier: 'chat', content, trigger: { channelId: 'messages' } }],
+  ]);
+});
+
+test('a tap reaches the app, also the one that started it', () => {
+  const tapOn = (chatId) => ({ notification: { request: { content: { data: { chatId } } } } });
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(tapOn('at-start'));
+  const opened = [];
+  pushGateway.onReceive(({ chatId }) => opened.push(chatId));
+  Notifications.addNotificationResponseReceivedListener.mock.calls[0][0](tapOn('later'));
+  expect(opened).toEqual(['at-start', 'later']);
+});
