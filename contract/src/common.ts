@@ -4,7 +4,7 @@ import { MAX_UNITS_PER_CHARACTER, PAGE_SIZE, TEXT_LIMITS } from './limits.ts';
 import type { Removed } from './removed.ts';
 import { cleanText, countCharacters, formatCount } from './text.ts';
 
-export const id = z.guid('This is not a valid id');
+export const id = z.guid('This is not a valid id').toLowerCase();
 export const idParams = z.object({ id });
 export const campusId = z.string('Choose a campus').regex(/^[a-z0-9-]{1,80}$/, 'Choose a campus');
 export const clientId = z
