@@ -4,7 +4,7 @@ import { use, useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactElem
 import { StyleSheet, View } from 'react-native';
 import { PagedList, type PagedListProps } from '@/components/ui/paged-list';
 import { useColumn } from '@/hooks/use-layout';
-import { space } from '@/styles/tokens';
+import { sizes, space } from '@/styles/tokens';
 import { PaneContext, type Pane } from './tabs-under-header';
 
 const NO_LIST = { current: null };
@@ -53,6 +53,7 @@ export function PaneList<Item>({ controls, typing, ...props }: Props<Item>): Rea
     <PagedList
       {...props}
       ref={listRef}
+      coveredTop={sizes.header}
       ListHeaderComponent={
         <>
           <View style={{ marginHorizontal: -gutter }}>{top}</View>
