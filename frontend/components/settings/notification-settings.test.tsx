@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Switch } from 'react-native';
 import { notifyOfMessage } from '@/services/push';
 import { pushGateway } from '@/services/push-gateway';
 import { usePushStore } from '@/stores/push';
@@ -31,7 +31,7 @@ test('switching on asks for permission, posts the token, and a test can be sent'
   systemAnswers('undetermined', 'granted');
   renderInApp(<NotificationSettings />);
   fireEvent(screen.getByLabelText('Message notifications'), 'valueChange', true);
-  await waitFor(() => expect(screen.getByLabelText('Message notifications')).toHaveProp('value', true));
+  await waitFor(() => expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true));
   expect(posted).toEqual([{ token: expect.stringMatching(/^local-/), platform: Platform.OS }]);
   expect(await pushGateway.register()).toEqual(posted[0]);
 
