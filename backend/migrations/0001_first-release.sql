@@ -323,6 +323,7 @@ CREATE INDEX "listings_newest" ON "listings" USING btree ("created_at","id");-->
 CREATE INDEX "listings_campus" ON "listings" USING btree ("campus_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_category" ON "listings" USING btree ("category","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_seller" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_price" ON "listings" USING btree ("price_cents");--> statement-breakpoint
 CREATE INDEX "listings_search" ON "listings" USING gin ("search");--> statement-breakpoint
 CREATE UNIQUE INDEX "listings_client" ON "listings" USING btree ("seller_id","client_id");--> statement-breakpoint
 CREATE INDEX "uploads_attached" ON "uploads" USING btree ("attached_to");--> statement-breakpoint

@@ -33,15 +33,18 @@ export function useDraftForm<Values extends FieldValues, Output>({
   const [kept] = useState(() => readFormDraft<Values>(key));
   const form = useForm({ resolver, defaultValues: (kept?.values ?? initial) as DefaultValues<Values> });
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        // Without a name, it is the form's own state that changed.
-        callback: ({ name, values }) => name && keepFormDraft(key, draftOf(key, values)),
-      }),
-    [form, key],
-  );
+  useEffect(() => {
+    let last = JSON.stringify(form.getValues());
+    return form.subscribe({
+      formState: { values: true },
+      // Also called when no value changed, which must not start a draft or revive a sent one.
+      callback({ values }) {
+        const text = JSON.stringify(values);
+        if (text !== last) keepFormDraft(key, draftOf(key, values));
+        last = text;
+      },
+    });
+  }, [form, key]);
 
   async function sendDraft(output: Output): Promise<void> {
     const draft = draftOf(key, form.getValues());

@@ -56,7 +56,7 @@ function RoomFields({ control }: FieldsProps): ReactElement {
       />
       <FieldFrame
         label="Available from"
-        hint="Leave it empty if the room is free now"
+        hint="Leave it empty if the room is available now"
         error={fieldState.error?.message}
       >
         <View style={layout.row}>

@@ -8,7 +8,7 @@ import { openViewer } from '@/stores/viewer';
 import { layout } from '@/styles/primitives';
 import { colors, radii, sizes, space } from '@/styles/tokens';
 
-const SHAPE = 4 / 5;
+const SHAPE = 3 / 4;
 const MAX_HEIGHT = 420;
 
 /** Swipes through the small renditions. The full picture is fetched only when it is opened, since data is prepaid. */
@@ -18,8 +18,8 @@ export function ListingPhotos({ photos }: { photos: MediaRef[] }): ReactElement 
   const [current, setCurrent] = useState(0);
   if (photos.length === 0) return null;
 
-  const picture = ({ thumbPath, path, blurhash }: MediaRef): ReactElement => (
-    <MediaImage path={thumbPath ?? path} blurhash={blurhash} style={StyleSheet.absoluteFill} />
+  const picture = ({ thumbPath, path, blurhash }: MediaRef, fit: 'contain' | 'cover'): ReactElement => (
+    <MediaImage path={thumbPath ?? path} blurhash={blurhash} contentFit={fit} style={StyleSheet.absoluteFill} />
   );
   return (
     <View style={styles.photos}>
@@ -39,7 +39,7 @@ export function ListingPhotos({ photos }: { photos: MediaRef[] }): ReactElement 
             onPress={() => openViewer(photos, index)}
             style={{ width, height: Math.min(width * SHAPE, MAX_HEIGHT) }}
           >
-            {picture(photo)}
+            {picture(photo, 'contain')}
           </Tap>
         ))}
       </ScrollView>
@@ -52,7 +52,7 @@ export function ListingPhotos({ photos }: { photos: MediaRef[] }): ReactElement 
               onPress={() => pager.current?.scrollTo({ x: index * width })}
               style={[styles.thumbnail, index === current && styles.current]}
             >
-              {picture(photo)}
+              {picture(photo, 'cover')}
             </Tap>
           ))}
         </View>

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { FieldFrame } from '@/components/ui/field';
 import type { Attachments } from '@/hooks/use-attachments';
 import type { Attachment } from '@/lib/attachment';
+import { layout } from '@/styles/primitives';
 import { AttachmentStrip } from './attachment-strip';
 
 interface Props<Values extends FieldValues, Output> {
@@ -44,8 +46,10 @@ export function PhotoField<Values extends FieldValues, Output>({
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
-      <AttachmentStrip attachments={photos} onRemove={remove} />
-      {photos.length < max && <Button kind="outline" icon="camera-outline" label={addLabel} onPress={add} />}
+      <View style={layout.stack}>
+        <AttachmentStrip attachments={photos} onRemove={remove} />
+        {photos.length < max && <Button kind="outline" icon="camera-outline" label={addLabel} onPress={add} />}
+      </View>
     </FieldFrame>
   );
 }

@@ -47,7 +47,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: space.xxs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -37,6 +37,7 @@ export const listings = pgTable(
     index('listings_campus').on(t.campusId, t.createdAt, t.id),
     index('listings_category').on(t.category, t.createdAt, t.id),
     index('listings_seller').on(t.sellerId, t.createdAt, t.id),
+    index('listings_price').on(t.priceCents),
     index('listings_search').using('gin', t.search),
     uniqueIndex('listings_client').on(t.sellerId, t.clientId),
   ],
