@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { userRoom } from '../backend/src/realtime/rooms.ts';
 import { insertBlock, insertPost } from '../backend/testing/rows.ts';
 import type { TestServer, TestStudent } from '../backend/testing/server.ts';
 import { button, expect, shown, test, textOn } from './support/fixtures.ts';
@@ -41,7 +42,7 @@ function feedRequests(page: Page): string[] {
 }
 
 async function untilConnected(server: TestServer, student: TestStudent): Promise<void> {
-  await expect.poll(async () => (await server.ctx.io.in(`user:${student.id}`).fetchSockets()).length).toBe(1);
+  await expect.poll(async () => (await server.ctx.io.in(userRoom(student.id)).fetchSockets()).length).toBe(1);
 }
 
 test('the feed keeps its place through other screens, tabs and filters', async ({ server, open }) => {
@@ -99,7 +100,7 @@ test('new posts wait behind a pill, and only those that belong in the filter', a
   const blocked = await server.student({ campusId: 'unam-main' });
   const nust = await server.student({ campusId: 'nust-main' });
   await insertBlock(server.ctx, blocked, reader);
-  await fill(server, 'Post', 30, classmate);
+  await fill(server, 'Post', 30, await server.student({ campusId: 'unam-main' }));
   const page = await open(reader, '/?campusId=unam-main', { viewport: { width: 1280, height: 800 } });
   const pill = button(page, 'New posts');
   await scrollTo(page, 'Post 12');

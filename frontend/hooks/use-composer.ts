@@ -117,7 +117,7 @@ export function useComposer(): Composer {
     // A draft discarded or signed out of while it was being sent is no longer this one.
     const stillDrafted = (): boolean => usePostDraftStore.getState().clientId === clientId;
     usePostDraftStore.setState({ clientId });
-    const media = attachments.length > 0 ? await uploads.upload(attachments) : [];
+    const media = await uploads.upload(attachments);
     if (!media || !stillDrafted()) return;
     const post = await callApi('POST /posts', { body: { text, media, clientId } });
     if (stillDrafted()) finish(post);

@@ -48,13 +48,16 @@ function PlaceRow({ option, chosen, postsThisWeek, onPress }: RowProps): ReactEl
         <Text variant={chosen ? 'strong' : 'body'}>{option.name}</Text>
         <Text variant="caption" tone="muted">
           {option.detail}
-          {posts !== undefined && (
-            <Text variant="caption" tone={posts > 0 ? 'teal' : 'muted'} style={posts > 0 && styles.busy}>
-              {` · ${counted(posts, 'post')} this week`}
-            </Text>
-          )}
         </Text>
       </View>
+      {posts !== undefined && (
+        <Text variant="tag" tone="muted" style={styles.count}>
+          <Text variant="label" tone={posts > 0 ? 'teal' : 'muted'}>
+            {counted(posts, 'post')}
+          </Text>
+          {'\nthis week'}
+        </Text>
+      )}
     </Tap>
   );
 }
@@ -131,5 +134,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   chosen: { backgroundColor: colors.tag },
-  busy: { fontWeight: '600' },
+  count: { textAlign: 'right', fontWeight: '400' },
 });

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useCampuses } from '@/hooks/use-campuses';
-import { useColumn } from '@/hooks/use-layout';
+import { useColumn, useIsWide } from '@/hooks/use-layout';
 import { useMe } from '@/hooks/use-me';
 import { EVERYWHERE, placeKey, placeName } from '@/lib/places';
 import { layout } from '@/styles/primitives';
@@ -27,6 +27,7 @@ interface Props {
 export function FeedFilter({ value, onChange }: Props): ReactElement {
   const { campusId } = useMe();
   const { width, gutter } = useColumn();
+  const wide = useIsWide();
   const name = placeName(value, useCampuses());
   const [choosing, setChoosing] = useState(false);
 
@@ -44,7 +45,7 @@ export function FeedFilter({ value, onChange }: Props): ReactElement {
         ]}
         value={half}
         onChange={(chosen) => onChange(chosen === 'own' ? { campusId } : EVERYWHERE)}
-        style={styles.switch}
+        style={[styles.switch, wide && styles.wideSwitch]}
       />
       <Tap
         aria-label={half ? 'Other places' : `Other places: ${name}`}
@@ -66,10 +67,10 @@ export function FeedFilter({ value, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: { rowGap: space.xs, paddingVertical: space.sm, borderBottomWidth: borders.thin, borderColor: colors.rule },
   switch: { flexShrink: 1, flexBasis: textSize(SWITCH_WIDTH) },
+  wideSwitch: { flexGrow: 1 },
   other: {
     flexGrow: 1,
     flexBasis: sizes.target,
-    maxWidth: sizes.dialog,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

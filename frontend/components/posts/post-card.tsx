@@ -8,9 +8,9 @@ import { Byline } from '@/components/people/byline';
 import { IconButton } from '@/components/ui/icon-button';
 import { RemovedNotice } from '@/components/ui/states';
 import { Tag } from '@/components/ui/tag';
+import { useAge } from '@/hooks/use-age';
 import { useGo } from '@/hooks/use-go';
 import { usePostMenu } from '@/hooks/use-post-menu';
-import { age } from '@/lib/format';
 import { layout } from '@/styles/primitives';
 import { space } from '@/styles/tokens';
 import { FoldedText } from './folded-text';
@@ -26,12 +26,13 @@ interface Props<Shown> {
 
 function VisiblePost({ post, whole, onDeleted, onComment }: Props<Post>): ReactElement {
   const go = useGo();
+  const age = useAge(post.createdAt);
   const openMenu = usePostMenu(post, onDeleted);
   const openPost = (): void => go.navigate('PostDetail', { id: post.id });
 
   const content = (
     <>
-      <Byline person={post.author} campusId={post.campusId} note={age(post.createdAt)}>
+      <Byline person={post.author} campusId={post.campusId} note={age}>
         <IconButton
           icon="ellipsis-horizontal"
           color="muted"
