@@ -32,6 +32,7 @@ export async function importCampuses(config: Config, file: string, { yes }: { ye
   const { rows, ignoredColumns } = readCampusCsv(bytes);
   if (ignoredColumns.length > 0) console.log(`Ignoring the columns: ${ignoredColumns.join(', ')}`);
 
+  console.log(`Comparing with the campuses in ${config.databaseUrl ? 'PostgreSQL' : config.dataDir}…`);
   await withDatabase(config, progressPrinter(), async (run) => {
     const changes = await run('applyCampusRows', { rows, preview: true });
     for (const change of changes) console.log(describe(change));
