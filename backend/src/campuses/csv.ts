@@ -30,7 +30,7 @@ const campusRow = z.object({
   town: words,
   studentDomains: z
     .string()
-    .transform((list) => (/^none$/i.test(list) ? [] : [...new Set(list.toLowerCase().split(/[\s,;|@]+/).filter(Boolean))]))
+    .transform((list) => (/^none$/i.test(list) ? [] : [...new Set(list.toLowerCase().split(/[\s,;|]+/).filter(Boolean).map((each) => each.replace(/^@/, '')))]))
     .pipe(z.array(domain))
     .optional(),
 });

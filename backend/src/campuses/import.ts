@@ -27,14 +27,17 @@ function newId(label: string, taken: Campus[]): string {
 /** What the row leaves out comes from the campus itself, or else from another campus of its institution. */
 function complete(row: CampusRow, before: Campus | undefined, known: Campus[]): Campus {
   const model = before ?? known.find((campus) => belongsTo(campus, row.institution));
-  const institutionShort = row.institutionShort ?? model?.institutionShort ?? row.institution;
+  // Filters group campuses by these, so "windhoek" must not become a second town.
+  const asSpelled = (field: 'institution' | 'institutionShort' | 'town', typed: string): string =>
+    known.find((campus) => campus !== before && sameWords(campus[field], typed))?.[field] ?? typed;
+  const institutionShort = asSpelled('institutionShort', row.institutionShort ?? model?.institutionShort ?? row.institution);
   return {
     id: before?.id ?? row.id ?? newId(`${institutionShort} ${row.name}`, known),
     name: row.name,
     // "UNAM" in the institution column means the university, not a new name for it.
-    institution: model && sameWords(model.institutionShort, row.institution) ? model.institution : row.institution,
+    institution: model && sameWords(model.institutionShort, row.institution) ? model.institution : asSpelled('institution', row.institution),
     institutionShort,
-    town: row.town,
+    town: asSpelled('town', row.town),
     studentDomains: row.studentDomains ?? model?.studentDomains ?? [],
   };
 }
