@@ -46,6 +46,10 @@ export async function openPostgres(url: string, log: Logger): Promise<Connection
         await session.query('select pg_advisory_lock($1)', [SETUP_LOCK]);
         return work();
       }),
-    close: () => pool.end(),
+    async close() {
+      // Ending the pool strands queries that still wait for a connection. This one queues behind them.
+      await pool.query('select 1').catch(() => undefined);
+      await pool.end();
+    },
   };
 }
