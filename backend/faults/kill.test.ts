@@ -8,7 +8,16 @@ import { createLog } from '../src/log.ts';
 import { mediaFilesIn } from '../src/backup/archive.ts';
 import { chatBetween, sendOn } from '../testing/chats.ts';
 import { uploadImage } from '../testing/media.ts';
-import { on, PATIENTLY, serveInProcess, signUp, SLOW, storageForTest, type Member, type ServerProcess } from '../testing/processes.ts';
+import {
+  on,
+  PATIENTLY,
+  serveInProcess,
+  signUp,
+  SLOW,
+  storageForTest,
+  type Member,
+  type ServerProcess,
+} from '../testing/processes.ts';
 
 /** `npm run soak` asks for 50. */
 const ROUNDS = Number(process.env.KILL_ROUNDS ?? 3);
@@ -37,11 +46,16 @@ async function writeUntilKilled(server: ServerProcess, student: Member, friend: 
   await Promise.all([
     repeat(acknowledged.uploads, 100, picture),
     repeat(acknowledged.posts, DAILY_LIMITS.posts, async () => {
-      const { body } = await student.post<{ id: string }>('/posts', { text: 'A sample post', media: [await picture()] });
+      const { body } = await student.post<{ id: string }>('/posts', {
+        text: 'A sample post',
+        media: [await picture()],
+      });
       return body.id ?? expect.fail(body.error?.message);
     }),
     repeat(acknowledged.messages, 200, async () => (await sendOn(socket, chatId, 'A sample message')).message.id),
-    vi.waitUntil(() => Object.values(acknowledged).every(({ length }) => length >= enough), PATIENTLY).then(() => server.end('SIGKILL')),
+    vi
+      .waitUntil(() => Object.values(acknowledged).every(({ length }) => length >= enough), PATIENTLY)
+      .then(() => server.end('SIGKILL')),
   ]);
   return { student, chatId, acknowledged };
 }
@@ -58,22 +72,30 @@ async function expectKept(server: ServerProcess, { student, chatId, acknowledged
   }
 }
 
-test(`${ROUNDS} rounds of kill -9 lose no acknowledged write, and leave no record without its file`, { timeout: ROUNDS * SLOW.timeout }, async () => {
-  const storage = await storageForTest();
-  let server = await serveInProcess(storage);
-  const friend = await signUp(server, 'friend');
-  const rounds: Round[] = [];
-  while (rounds.length < ROUNDS) {
-    rounds.push(await writeUntilKilled(server, await signUp(server, `student${rounds.length}`), friend));
-    server = await serveInProcess(storage);
-  }
-  for (const round of rounds) await expectKept(server, round);
-  await server.end('SIGTERM');
+test(
+  `${ROUNDS} rounds of kill -9 lose no acknowledged write, and leave no record without its file`,
+  { timeout: ROUNDS * SLOW.timeout },
+  async () => {
+    const storage = await storageForTest();
+    let server = await serveInProcess(storage);
+    const friend = await signUp(server, 'friend');
+    const rounds: Round[] = [];
+    while (rounds.length < ROUNDS) {
+      rounds.push(await writeUntilKilled(server, await signUp(server, `student${rounds.length}`), friend));
+      server = await serveInProcess(storage);
+    }
+    for (const round of rounds) await expectKept(server, round);
+    await server.end('SIGTERM');
 
-  // Uploads that were committed but never acknowledged show only in the database.
-  const config = readConfig(storage);
-  const { pool, close } = await connect(config, createLog(config));
-  const { rows } = await pool.query<{ ref: MediaRef }>('select ref from uploads').finally(close);
-  expect(await mediaFilesIn(config.dataDir)).toEqual(expect.arrayContaining(rows.flatMap(({ ref }) => [ref.path, ref.thumbPath])));
-  console.log(`Kept all ${rounds.flatMap(({ acknowledged }) => Object.values(acknowledged).flat()).length} acknowledged writes`);
-});
+    // Uploads that were committed but never acknowledged show only in the database.
+    const config = readConfig(storage);
+    const { pool, close } = await connect(config, createLog(config));
+    const { rows } = await pool.query<{ ref: MediaRef }>('select ref from uploads').finally(close);
+    expect(await mediaFilesIn(config.dataDir)).toEqual(
+      expect.arrayContaining(rows.flatMap(({ ref }) => [ref.path, ref.thumbPath])),
+    );
+    console.log(
+      `Kept all ${rounds.flatMap(({ acknowledged }) => Object.values(acknowledged).flat()).length} acknowledged writes`,
+    );
+  },
+);

@@ -19,48 +19,64 @@ async function twoProcesses() {
 const texts = (records: { text: string | null }[]) => records.map(({ text }) => text);
 const closing = (socket: Socket) => new Promise((resolve) => socket.once('disconnect', resolve));
 
-test("two students on two processes chat and see each other's posts while one is killed and restarted", SLOW, async () => {
-  const { settings, first, second } = await twoProcesses();
-  const [ndapewa, johannes] = [await signUp(first, 'ndapewa'), await signUp(second, 'johannes', 'nust-main')];
-  const chat = await chatBetween(ndapewa, johannes);
-  const [hers, his] = [await ndapewa.connect(), await johannes.connect()];
-  const [sheHears, heHears] = [heard<Message>(hers, 'message:new'), heard<Message>(his, 'message:new')];
-  const herSignals = heard<{ authorId: string }>(hers, 'post:new');
+test(
+  "two students on two processes chat and see each other's posts while one is killed and restarted",
+  SLOW,
+  async () => {
+    const { settings, first, second } = await twoProcesses();
+    const [ndapewa, johannes] = [await signUp(first, 'ndapewa'), await signUp(second, 'johannes', 'nust-main')];
+    const chat = await chatBetween(ndapewa, johannes);
+    const [hers, his] = [await ndapewa.connect(), await johannes.connect()];
+    const [sheHears, heHears] = [heard<Message>(hers, 'message:new'), heard<Message>(his, 'message:new')];
+    const herSignals = heard<{ authorId: string }>(hers, 'post:new');
 
-  // Longer than one PostgreSQL notification can hold.
-  const long = '🎓'.repeat(2000);
-  await sendOn(hers, chat.id, long);
-  await expect.poll(() => texts(heHears), PATIENTLY).toEqual([long]);
-  const photo = await uploadImage(johannes, 'post');
-  await johannes.post('/posts', { text: 'From NUST', media: [photo.path] });
-  await expect.poll(() => herSignals, PATIENTLY).toMatchObject([{ authorId: johannes.id }]);
+    // Longer than one PostgreSQL notification can hold.
+    const long = '🎓'.repeat(2000);
+    await sendOn(hers, chat.id, long);
+    await expect.poll(() => texts(heHears), PATIENTLY).toEqual([long]);
+    const photo = await uploadImage(johannes, 'post');
+    await johannes.post('/posts', { text: 'From NUST', media: [photo.path] });
+    await expect.poll(() => herSignals, PATIENTLY).toMatchObject([{ authorId: johannes.id }]);
 
-  await second.end('SIGKILL');
-  await sendOn(hers, chat.id, 'Are you there?');
-  await ndapewa.post('/posts', { text: 'While you were away' });
-  expect((await ndapewa.fetch(`/media/${photo.path}`)).status).toBe(200);
+    await second.end('SIGKILL');
+    await sendOn(hers, chat.id, 'Are you there?');
+    await ndapewa.post('/posts', { text: 'While you were away' });
+    expect((await ndapewa.fetch(`/media/${photo.path}`)).status).toBe(200);
 
-  const back = on(await serveInProcess(settings), johannes);
-  const hisAgain = await back.connect();
-  const hisSignals = heard<{ authorId: string }>(hisAgain, 'post:new');
-  expect(texts(await back.all(`/chats/${chat.id}/messages`))).toEqual(['Are you there?', long]);
-  await sendOn(hisAgain, chat.id, 'Back now');
-  await ndapewa.post('/posts', { text: 'Welcome back' });
-  await expect.poll(() => texts(sheHears), PATIENTLY).toEqual([long, 'Are you there?', 'Back now']);
-  await expect.poll(() => hisSignals, PATIENTLY).toMatchObject([{ authorId: ndapewa.id }]);
-  for (const student of [ndapewa, back]) expect(texts(await student.all('/posts'))).toEqual(['Welcome back', 'While you were away', 'From NUST']);
-});
+    const back = on(await serveInProcess(settings), johannes);
+    const hisAgain = await back.connect();
+    const hisSignals = heard<{ authorId: string }>(hisAgain, 'post:new');
+    expect(texts(await back.all(`/chats/${chat.id}/messages`))).toEqual(['Are you there?', long]);
+    await sendOn(hisAgain, chat.id, 'Back now');
+    await ndapewa.post('/posts', { text: 'Welcome back' });
+    await expect.poll(() => texts(sheHears), PATIENTLY).toEqual([long, 'Are you there?', 'Back now']);
+    await expect.poll(() => hisSignals, PATIENTLY).toMatchObject([{ authorId: ndapewa.id }]);
+    for (const student of [ndapewa, back])
+      expect(texts(await student.all('/posts'))).toEqual(['Welcome back', 'While you were away', 'From NUST']);
+  },
+);
 
 test('sign-outs, suspensions, daily limits and rate limits hold across processes', SLOW, async () => {
   const { first, second } = await twoProcesses();
   const either = (turn: number) => (turn % 2 ? first : second);
-  const [leaver, spammer, moderator] = [await signUp(first, 'leaver'), await signUp(first, 'spammer'), await signUp(first, 'moderator')];
+  const [leaver, spammer, moderator] = [
+    await signUp(first, 'leaver'),
+    await signUp(first, 'spammer'),
+    await signUp(first, 'moderator'),
+  ];
 
-  const posted = await Promise.all(Array.from({ length: DAILY_LIMITS.posts + 6 }, (_, turn) => on(either(turn), spammer).post('/posts', { text: 'Buy now' })));
+  const posted = await Promise.all(
+    Array.from({ length: DAILY_LIMITS.posts + 6 }, (_, turn) =>
+      on(either(turn), spammer).post('/posts', { text: 'Buy now' }),
+    ),
+  );
   expect(posted.filter(({ status }) => status === 201)).toHaveLength(DAILY_LIMITS.posts);
   const guesses = await Promise.all(
     Array.from({ length: RATE_LIMITS.signIn.points + 4 }, (_, turn) =>
-      new TestClient(either(turn).url).post('/auth/sign-in', { email: 'leaver@example.com', password: 'not the password' }),
+      new TestClient(either(turn).url).post('/auth/sign-in', {
+        email: 'leaver@example.com',
+        password: 'not the password',
+      }),
     ),
   );
   expect(guesses.filter(({ status }) => status === 429)).toHaveLength(4);
@@ -78,7 +94,9 @@ test('servers that start together migrate once, and each job runs once', SLOW, a
   const config = readConfig({ ...(await storageForTest()), PORT: '0' });
   const servers = await Promise.all([1, 2, 3].map(() => startServer(config)));
   onTestFinished(async () => void (await Promise.all(servers.map((server) => server.stop()))));
-  const { rows } = await servers[0]!.ctx.db.execute('select hash from drizzle.__drizzle_migrations group by hash having count(*) > 1');
+  const { rows } = await servers[0]!.ctx.db.execute(
+    'select hash from drizzle.__drizzle_migrations group by hash having count(*) > 1',
+  );
   expect(rows).toEqual([]);
   expect(new Set(servers.map(({ ctx }) => ctx.cookieName)).size).toBe(1);
 

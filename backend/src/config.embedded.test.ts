@@ -4,11 +4,19 @@ import { readConfig } from './config.ts';
 const production = { NODE_ENV: 'production', SMTP_URL: 'smtps://mail.example.com' };
 
 test('with no settings, or empty ones, it listens on loopback and trusts no proxy', () => {
-  expect(readConfig({ PORT: ' ', DATABASE_URL: '' })).toMatchObject({ host: '127.0.0.1', port: 3000, databaseUrl: undefined, trustedProxies: [] });
+  expect(readConfig({ PORT: ' ', DATABASE_URL: '' })).toMatchObject({
+    host: '127.0.0.1',
+    port: 3000,
+    databaseUrl: undefined,
+    trustedProxies: [],
+  });
 });
 
 test('lists are read as people type them', () => {
-  const config = readConfig({ MODERATOR_EMAILS: ' A@Example.com; b@example.com,', TRUST_PROXY: 'loopback, 10.0.0.0/8' });
+  const config = readConfig({
+    MODERATOR_EMAILS: ' A@Example.com; b@example.com,',
+    TRUST_PROXY: 'loopback, 10.0.0.0/8',
+  });
   expect([...config.moderatorEmails]).toEqual(['a@example.com', 'b@example.com']);
   expect(config.trustedProxies).toEqual(['loopback', '10.0.0.0/8']);
 });

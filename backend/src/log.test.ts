@@ -8,7 +8,10 @@ import { JobQueue, type Job } from './jobs/queue.ts';
 import { createLog } from './log.ts';
 
 let logged = '';
-const server = await startTestServer({}, createLog(readConfig({ LOG_LEVEL: 'debug' }), { write: (line) => (logged += line) }));
+const server = await startTestServer(
+  {},
+  createLog(readConfig({ LOG_LEVEL: 'debug' }), { write: (line) => (logged += line) }),
+);
 afterAll(() => server.stop());
 const { ctx } = server;
 
@@ -16,8 +19,9 @@ test('requests log no token, password, search or message, also when their querie
   const [student, other] = [await server.student(), await server.student()];
   const chat = await chatBetween(student, other);
   // PostgreSQL's own error for a failed check lists the whole row.
-  for (const table of ['messages', 'posts']) await ctx.db.execute(`alter table ${table} add constraint broken_${table} check (false)`);
-  await ctx.db.execute('alter table listings rename to gone');
+  for (const table of ['messages', 'posts'])
+    await ctx.db.execute(`alter table ${table} add constraint broken_${table} check (false)`);
+  await ctx.db.execute('alter table listings rename column search to gone');
 
   await server.visitor.post('/auth/sign-in', { email: student.email, password: 'SECRET password' });
   await student.fetch('/posts', { method: 'POST', headers: { 'content-type': 'application/json' }, body: '{SECRET' });
@@ -31,11 +35,15 @@ test('requests log no token, password, search or message, also when their querie
 });
 
 test("a failed job leaves its query's values out of the log and the queue", async () => {
-  const job: Job = { name: 'failing', run: async ({ db }) => void (await db.execute(sql`select ${'SECRET text'}::uuid`)) };
+  const job: Job = {
+    name: 'failing',
+    run: async ({ db }) => void (await db.execute(sql`select ${'SECRET text'}::uuid`)),
+  };
   const queue = new JobQueue(ctx.db.$client, ctx.log);
   await queue.start(ctx, [job], { schedules: false });
   await queue.enqueue(job, 'subject');
-  const stored = async () => JSON.stringify((await ctx.db.execute("select output from pgboss.job where name = 'failing'")).rows);
+  const stored = async () =>
+    JSON.stringify((await ctx.db.execute("select output from pgboss.job where name = 'failing'")).rows);
   await expect.poll(stored, PATIENTLY).toContain('See the server log');
   await queue.stop();
 

@@ -15,7 +15,10 @@ function describeError(thrown: unknown): object {
     type: name,
     code,
     message: quotesValue ? message.replace(/".*"/s, '"…"') : message,
-    stack: stack.replace(message, '').split('\n').slice(1).join('\n'),
+    stack: stack
+      .replace(message, '')
+      .match(/^ +at .*/gm)
+      ?.join('\n'),
   };
 }
 
@@ -27,7 +30,11 @@ function describeRequest({ method, url, ip }: FastifyRequest): object {
 /** JSON lines in production, and lines for people otherwise. */
 export function createLog({ production, logLevel }: Config, destination?: DestinationStream): Logger {
   return pino(
-    { level: logLevel, serializers: { err: describeError, req: describeRequest }, timestamp: pino.stdTimeFunctions.isoTime },
+    {
+      level: logLevel,
+      serializers: { err: describeError, req: describeRequest },
+      timestamp: pino.stdTimeFunctions.isoTime,
+    },
     destination ?? (production ? undefined : pretty({ ignore: 'pid,hostname,reqId', sync: true })),
   );
 }

@@ -15,7 +15,12 @@ import { ROOT } from '../tools.ts';
 const env = { ...process.env, npm_config_local_prefix: undefined, SKIP_FFMPEG: 'true', PORT: '0', HOST: '127.0.0.1' };
 
 function npm(cwd: string, ...args: string[]): string {
-  return execFileSync(process.execPath, [process.env.npm_execpath!, ...args], { cwd, env, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] }).trim();
+  return execFileSync(process.execPath, [process.env.npm_execpath!, ...args], {
+    cwd,
+    env,
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  }).trim();
 }
 
 const SOURCES: Record<string, (folder: string) => string> = {
@@ -33,9 +38,19 @@ async function useAsStudent(url: string, nextPrinted: (pattern: RegExp) => Promi
   const email = 'sample@example.com';
   const visitor = new TestClient(url);
   await visitor.post('/auth/code/request', { email });
-  const { body } = await visitor.post<{ token: string }>('/auth/code/verify', { email, code: await nextPrinted(/ is (\d{6})/), password: 'a sample password' });
+  const { body } = await visitor.post<{ token: string }>('/auth/code/verify', {
+    email,
+    code: await nextPrinted(/ is (\d{6})/),
+    password: 'a sample password',
+  });
   const student = new TestClient(url, body.token);
-  await student.put('/me/profile', { displayName: 'Sample', handle: 'sample', campusId: 'unam-main', studyField: 'Law', year: 1 });
+  await student.put('/me/profile', {
+    displayName: 'Sample',
+    handle: 'sample',
+    campusId: 'unam-main',
+    studyField: 'Law',
+    year: 1,
+  });
   const photo = await uploadImage(student, 'post');
   assert.equal((await student.post('/posts', { text: 'A sample post', media: [photo.path] })).status, 201);
   (await student.connect()).close();

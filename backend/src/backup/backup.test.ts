@@ -6,7 +6,15 @@ import { expect, onTestFinished, test } from 'vitest';
 import { chatBetween, say } from '../../testing/chats.ts';
 import { uploadImage } from '../../testing/media.ts';
 import { createDatabase } from '../../testing/postgres.ts';
-import { on, runCommand, scratchFolder, serveInProcess, signUp, SLOW, storageForTest } from '../../testing/processes.ts';
+import {
+  on,
+  runCommand,
+  scratchFolder,
+  serveInProcess,
+  signUp,
+  SLOW,
+  storageForTest,
+} from '../../testing/processes.ts';
 import { insertPost } from '../../testing/rows.ts';
 import { startTestServer } from '../../testing/server.ts';
 import { TEMPLATE_DIR } from '../../testing/template.ts';
@@ -42,30 +50,51 @@ async function withManifest(file: string, changes: object): Promise<string> {
   return changed;
 }
 
-test("a running embedded server's backup gives the same answers once restored, and so does a backup of that", SLOW, async () => {
-  const storage = await embeddedStorage();
-  const original = await serveInProcess(storage);
-  const [ndapewa, johannes] = [await signUp(original, 'ndapewa'), await signUp(original, 'johannes')];
-  const photo = await uploadImage(ndapewa, 'post');
-  await ndapewa.post('/posts', { text: 'ǁKaras "quoted"\n\t\\N {braces} 👩🏾‍🎓\u2028null', media: [photo.path] });
-  const chat = await chatBetween(ndapewa, johannes);
-  await say(johannes, chat.id, 'Hallo', 'NULL');
-  const paths = ['/me', '/campuses', '/posts', '/users?q=johannes', '/chats', `/chats/${chat.id}/messages`, `/media/${photo.path}`];
-  const answersOf = (server: { url: string }) =>
-    Promise.all(paths.map((each) => on(server, ndapewa).fetch(each).then(async (response) => [response.status, await response.text()])));
-  const answers = await answersOf(original);
-  expect(answers.map(([status]) => status)).toEqual(paths.map(() => 200));
+test(
+  "a running embedded server's backup gives the same answers once restored, and so does a backup of that",
+  SLOW,
+  async () => {
+    const storage = await embeddedStorage();
+    const original = await serveInProcess(storage);
+    const [ndapewa, johannes] = [await signUp(original, 'ndapewa'), await signUp(original, 'johannes')];
+    const photo = await uploadImage(ndapewa, 'post');
+    await ndapewa.post('/posts', { text: 'ǁKaras "quoted"\n\t\\N {braces} 👩🏾‍🎓\u2028null', media: [photo.path] });
+    const chat = await chatBetween(ndapewa, johannes);
+    await say(johannes, chat.id, 'Hallo', 'NULL');
+    const paths = [
+      '/me',
+      '/campuses',
+      '/posts',
+      '/users?q=johannes',
+      '/chats',
+      `/chats/${chat.id}/messages`,
+      `/media/${photo.path}`,
+    ];
+    const answersOf = (server: { url: string }) =>
+      Promise.all(
+        paths.map((each) =>
+          on(server, ndapewa)
+            .fetch(each)
+            .then(async (response) => [response.status, await response.text()]),
+        ),
+      );
+    const answers = await answersOf(original);
+    expect(answers.map(([status]) => status)).toEqual(paths.map(() => 200));
 
-  let source: NodeJS.ProcessEnv = storage;
-  for (const target of [await emptyStorage(), { DATA_DIR: await scratchFolder() }]) {
-    const file = await backUp(source);
-    expect((await stat(file)).mode & 0o777).toBe(0o600);
-    expect(await runCommand(['restore', file], target)).toMatchObject({ code: 0, stdout: expect.stringContaining('2 media files') });
-    expect(await answersOf(await serveInProcess(target))).toEqual(answers);
-    source = target;
-  }
-  expect((await readdir(storage.DATA_DIR)).filter((name) => name.startsWith('.'))).toEqual([]);
-});
+    let source: NodeJS.ProcessEnv = storage;
+    for (const target of [await emptyStorage(), { DATA_DIR: await scratchFolder() }]) {
+      const file = await backUp(source);
+      expect((await stat(file)).mode & 0o777).toBe(0o600);
+      expect(await runCommand(['restore', file], target)).toMatchObject({
+        code: 0,
+        stdout: expect.stringContaining('2 media files'),
+      });
+      expect(await answersOf(await serveInProcess(target))).toEqual(answers);
+      source = target;
+    }
+    expect((await readdir(storage.DATA_DIR)).filter((name) => name.startsWith('.'))).toEqual([]);
+  },
+);
 
 test('the tables are of one moment, although writes go on while they are read', async () => {
   const server = await startTestServer();
@@ -81,32 +110,39 @@ test('the tables are of one moment, although writes go on while they are read', 
   expect(await readFile(tableFile(folder, 'posts'), 'utf8')).toContain('"Before"');
 });
 
-test('restore refuses data that exists and backups that it cannot trust, and can then be tried again', SLOW, async () => {
-  const used = await storageForTest();
-  await (await serveInProcess(used)).end('SIGTERM');
-  const file = await backUp(used);
-  const target = await emptyStorage();
-  async function refusal(backup: string, storage: NodeJS.ProcessEnv = target): Promise<string> {
-    const { code, stderr } = await runCommand(['restore', backup], storage);
-    expect([code, stderr.trim().split('\n').length]).toEqual([1, 1]);
-    return stderr;
-  }
-  const bytes = await readFile(file);
-  await writeFile(`${file}.cut`, bytes.subarray(0, -20));
-  await writeFile(`${file}.txt`, 'Not a backup');
+test(
+  'restore refuses data that exists and backups that it cannot trust, and can then be tried again',
+  SLOW,
+  async () => {
+    const used = await storageForTest();
+    await (await serveInProcess(used)).end('SIGTERM');
+    const file = await backUp(used);
+    const target = await emptyStorage();
+    async function refusal(backup: string, storage: NodeJS.ProcessEnv = target): Promise<string> {
+      const { code, stderr } = await runCommand(['restore', backup], storage);
+      expect([code, stderr.trim().split('\n').length]).toEqual([1, 1]);
+      return stderr;
+    }
+    const bytes = await readFile(file);
+    await writeFile(`${file}.cut`, bytes.subarray(0, -20));
+    await writeFile(`${file}.txt`, 'Not a backup');
 
-  expect(await refusal(file, used)).toContain('restore never overwrites');
-  expect(await refusal(`${file}.cut`)).toContain('is not a whole Student Social backup');
-  expect(await refusal(`${file}.txt`)).toContain('is not a whole Student Social backup');
-  expect(await refusal(await withManifest(file, { format: 2 }))).toContain('newer release');
-  expect(await refusal(await withManifest(file, { migration: '9999_later' }))).toContain('newer release');
-  const tables = [{ name: 'installation', columns: ['id'], rows: 2 }];
-  expect(await refusal(await withManifest(file, { tables }))).toContain('installation has 1 of its 2 rows');
-  expect((await runCommand(['restore', file], target)).code).toBe(0);
-});
+    expect(await refusal(file, used)).toContain('restore never overwrites');
+    expect(await refusal(`${file}.cut`)).toContain('is not a whole Student Social backup');
+    expect(await refusal(`${file}.txt`)).toContain('is not a whole Student Social backup');
+    expect(await refusal(await withManifest(file, { format: 2 }))).toContain('newer release');
+    expect(await refusal(await withManifest(file, { migration: '9999_later' }))).toContain('newer release');
+    const tables = [{ name: 'installation', columns: ['id'], rows: 2 }];
+    expect(await refusal(await withManifest(file, { tables }))).toContain('installation has 1 of its 2 rows');
+    expect((await runCommand(['restore', file], target)).code).toBe(0);
+  },
+);
 
 test('a backup from an earlier migration is brought up to date', SLOW, async () => {
-  const early = await withManifest(await backUp(await embeddedStorage()), { migration: '0000_unlogged-tables', tables: [] });
+  const early = await withManifest(await backUp(await embeddedStorage()), {
+    migration: '0000_unlogged-tables',
+    tables: [],
+  });
   const target = await emptyStorage();
   expect((await runCommand(['restore', early], target)).code).toBe(0);
   const cwd = await scratchFolder();

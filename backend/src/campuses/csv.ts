@@ -19,18 +19,35 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_LENGTH = 120;
 
 const words = z.string('is empty').max(MAX_LENGTH, `is longer than ${MAX_LENGTH} characters`);
-const domain = z.string().regex(z.regexes.domain, { error: ({ input }) => `has "${input}", which is not a domain such as students.unam.na` });
+const domain = z
+  .string()
+  .regex(z.regexes.domain, { error: ({ input }) => `has "${input}", which is not a domain such as students.unam.na` });
 
 /** A field that is left empty keeps the value that the campus has. */
 const campusRow = z.object({
-  id: words.toLowerCase().regex(/^[a-z0-9][a-z0-9_-]{0,63}$/, 'may have only letters, digits, "-" and "_", 64 at most').optional(),
+  id: words
+    .toLowerCase()
+    .regex(/^[a-z0-9][a-z0-9_-]{0,63}$/, 'may have only letters, digits, "-" and "_", 64 at most')
+    .optional(),
   name: words,
   institution: words,
   institutionShort: words.optional(),
   town: words,
   studentDomains: z
     .string()
-    .transform((list) => (/^none$/i.test(list) ? [] : [...new Set(list.toLowerCase().split(/[\s,;|]+/).filter(Boolean).map((each) => each.replace(/^@/, '')))]))
+    .transform((list) =>
+      /^none$/i.test(list)
+        ? []
+        : [
+            ...new Set(
+              list
+                .toLowerCase()
+                .split(/[\s,;|]+/)
+                .filter(Boolean)
+                .map((each) => each.replace(/^@/, '')),
+            ),
+          ],
+    )
     .pipe(z.array(domain))
     .optional(),
 });
@@ -47,17 +64,33 @@ function fieldFor(heading: string): keyof Campus | undefined {
   return FIELDS.find((field) => HEADINGS[field].includes(letters));
 }
 
-const isHeader = (cells: string[]): boolean => REQUIRED.every((field) => cells.some((cell) => fieldFor(cell) === field));
+const isHeader = (cells: string[]): boolean =>
+  REQUIRED.every((field) => cells.some((cell) => fieldFor(cell) === field));
 
 /** Reads as far as it can. The error matters only if this delimiter turns out to be the file's. */
 function readCells(bytes: Buffer, delimiter: string): { table: string[][]; error?: CsvError } {
   const table: string[][] = [];
   const keep = (cells: string[]): null => {
-    table.push(cells.map((cell) => cleanText(cell).replace(/[\u200B\uFEFF]/g, '').replace(/\s+/g, ' ').normalize()));
+    table.push(
+      cells.map((cell) =>
+        cleanText(cell)
+          .replace(/[\u200B\uFEFF]/g, '')
+          .replace(/\s+/g, ' ')
+          .normalize(),
+      ),
+    );
     return null;
   };
   try {
-    parse(bytes, { delimiter, bom: true, ltrim: true, relax_column_count: true, relax_quotes: true, record_delimiter: ['\r\n', '\n', '\r'], on_record: keep });
+    parse(bytes, {
+      delimiter,
+      bom: true,
+      ltrim: true,
+      relax_column_count: true,
+      relax_quotes: true,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      on_record: keep,
+    });
     return { table };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
@@ -89,10 +122,17 @@ export function readCampusCsv(bytes: Buffer): { rows: CampusRow[]; ignoredColumn
   for (const [index, cells] of table.entries()) {
     if (index <= headerIndex || !cells.some(Boolean) || isHeader(cells)) continue;
     const row = index + 1;
-    const { data, error } = campusRow.safeParse(Object.fromEntries(columns.map((field, column) => [field, cells[column] || undefined])));
-    if (cells.some((cell) => cell.includes('\uFFFD'))) problems.push(`Row ${row}: has letters that are not UTF-8. Save the sheet as "CSV UTF-8"`);
-    else if (cells.slice(header.length).some(Boolean)) problems.push(`Row ${row}: has more cells than there are headings. Put quotation marks around a value that holds the separator`);
-    else if (error) problems.push(...error.issues.map(({ path, message }) => `Row ${row}: ${String(path[0])} ${message}`));
+    const { data, error } = campusRow.safeParse(
+      Object.fromEntries(columns.map((field, column) => [field, cells[column] || undefined])),
+    );
+    if (cells.some((cell) => cell.includes('\uFFFD')))
+      problems.push(`Row ${row}: has letters that are not UTF-8. Save the sheet as "CSV UTF-8"`);
+    else if (cells.slice(header.length).some(Boolean))
+      problems.push(
+        `Row ${row}: has more cells than there are headings. Put quotation marks around a value that holds the separator`,
+      );
+    else if (error)
+      problems.push(...error.issues.map(({ path, message }) => `Row ${row}: ${String(path[0])} ${message}`));
     else rows.push({ ...data, row });
   }
   if (problems.length > 0) refuseRows(problems);

@@ -14,12 +14,20 @@ const rowsOf = (text: string, encoding?: BufferEncoding) => readCampusCsv(Buffer
 const plan = (text: string) => planCampusChanges(startingCampuses, rowsOf(text)).map(({ after }) => after);
 
 test.each<[string, string, BufferEncoding?]>([
-  ['semicolons, a byte-order mark and CRLF', '\uFEFFName;Institution;Town\r\nǁKaras, South;Sample College;Lüderitz\r\n'],
-  ['a title, blank rows and other headings', 'sep=;\nCampuses, 2027;;\n;;\n CAMPUS NAME ;University;City;Notes\n\nǁKaras,  South ;Sample\u00A0College;Lu\u0308deritz;new\n;;;'],
+  [
+    'semicolons, a byte-order mark and CRLF',
+    '\uFEFFName;Institution;Town\r\nǁKaras, South;Sample College;Lüderitz\r\n',
+  ],
+  [
+    'a title, blank rows and other headings',
+    'sep=;\nCampuses, 2027;;\n;;\n CAMPUS NAME ;University;City;Notes\n\nǁKaras,  South ;Sample\u00A0College;Lu\u0308deritz;new\n;;;',
+  ],
   ['UTF-16 with tabs', '\uFEFFtown\tname\tinstitution\r\nLüderitz\tǁKaras, South\tSample College', 'utf16le'],
   ['quotes after a space, and a repeated header', `${HEADER}\r "ǁKaras, South", Sample College, Lüderitz\r${HEADER}`],
 ])('reads %s', (_form, text, encoding) => {
-  expect(rowsOf(text, encoding)).toMatchObject([{ name: 'ǁKaras, South', institution: 'Sample College', town: 'Lüderitz' }]);
+  expect(rowsOf(text, encoding)).toMatchObject([
+    { name: 'ǁKaras, South', institution: 'Sample College', town: 'Lüderitz' },
+  ]);
 });
 
 test('any quoted name comes back as written, whatever the delimiter', () => {
@@ -51,27 +59,39 @@ test('a row takes what it leaves out, and known spellings, from the list', () =>
   expect(plan(`${HEADER}\nMain Campus,unam,WINDHOEK\nSample Centre,Unam,windhoek`)).toEqual([
     { ...startingCampuses[0], id: 'unam-sample-centre', name: 'Sample Centre' },
   ]);
-  expect(plan(`id,${HEADER},domains\nunam-main,Pioneers Park,UNAM,Windhoek,none`)).toEqual([{ ...startingCampuses[0], name: 'Pioneers Park', studentDomains: [] }]);
-});
-
-test('the command previews, changes nothing for a wrong row, and works with the server stopped or running', SLOW, async () => {
-  const storage = await storageForTest();
-  const file = path.join(await scratchFolder(), 'campuses.csv');
-  async function importRows(rows: string, ...options: string[]) {
-    await writeFile(file, `${HEADER}\n${rows}`);
-    return runCommand(['campuses', 'import', file, ...options], storage);
-  }
-  expect((await importRows('Stopped,Sample College,Rundu', '--yes')).code).toBe(0);
-  const visitor = new TestClient((await serveInProcess(storage)).url);
-
-  expect((await importRows('Previewed,Sample College,Rundu')).stdout).toMatch(/Add +Sample College · Previewed.*Nothing was changed/s);
-  expect(await importRows('Twice,Sample College,Rundu\nTwice,Sample College,Rundu', '--yes')).toMatchObject({
-    code: 1,
-    stderr: 'Row 3: is the same campus as row 2\nNothing was changed.\n',
-  });
-  expect((await importRows('Running,Sample College,Rundu\nStopped,Sample College,Opuwo', '--yes')).stdout).toContain('1 to add, 1 to update');
-  expect((await visitor.all<Campus>('/campuses')).filter(({ institution }) => institution === 'Sample College')).toMatchObject([
-    { name: 'Running', town: 'Rundu' },
-    { name: 'Stopped', town: 'Opuwo' },
+  expect(plan(`id,${HEADER},domains\nunam-main,Pioneers Park,UNAM,Windhoek,none`)).toEqual([
+    { ...startingCampuses[0], name: 'Pioneers Park', studentDomains: [] },
   ]);
 });
+
+test(
+  'the command previews, changes nothing for a wrong row, and works with the server stopped or running',
+  SLOW,
+  async () => {
+    const storage = await storageForTest();
+    const file = path.join(await scratchFolder(), 'campuses.csv');
+    async function importRows(rows: string, ...options: string[]) {
+      await writeFile(file, `${HEADER}\n${rows}`);
+      return runCommand(['campuses', 'import', file, ...options], storage);
+    }
+    expect((await importRows('Stopped,Sample College,Rundu', '--yes')).code).toBe(0);
+    const visitor = new TestClient((await serveInProcess(storage)).url);
+
+    expect((await importRows('Previewed,Sample College,Rundu')).stdout).toMatch(
+      /Add +Sample College · Previewed.*Nothing was changed/s,
+    );
+    expect(await importRows('Twice,Sample College,Rundu\nTwice,Sample College,Rundu', '--yes')).toMatchObject({
+      code: 1,
+      stderr: 'Row 3: is the same campus as row 2\nNothing was changed.\n',
+    });
+    expect((await importRows('Running,Sample College,Rundu\nStopped,Sample College,Opuwo', '--yes')).stdout).toContain(
+      '1 to add, 1 to update',
+    );
+    expect(
+      (await visitor.all<Campus>('/campuses')).filter(({ institution }) => institution === 'Sample College'),
+    ).toMatchObject([
+      { name: 'Running', town: 'Rundu' },
+      { name: 'Stopped', town: 'Opuwo' },
+    ]);
+  },
+);

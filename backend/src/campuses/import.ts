@@ -18,7 +18,11 @@ const belongsTo = (campus: Campus, institution: string): boolean =>
   sameWords(campus.institution, institution) || sameWords(campus.institutionShort, institution);
 
 function newId(label: string, taken: Campus[]): string {
-  const slug = searchKey(label).replace(/[^a-z0-9]+/g, '-').slice(0, 60).replace(/^-|-$/g, '') || 'campus';
+  const slug =
+    searchKey(label)
+      .replace(/[^a-z0-9]+/g, '-')
+      .slice(0, 60)
+      .replace(/^-|-$/g, '') || 'campus';
   let id = slug;
   for (let number = 2; taken.some((campus) => campus.id === id); number++) id = `${slug}-${number}`;
   return id;
@@ -30,12 +34,18 @@ function complete(row: CampusRow, before: Campus | undefined, known: Campus[]): 
   // Filters group campuses by these, so "windhoek" must not become a second town.
   const asSpelled = (field: 'institution' | 'institutionShort' | 'town', typed: string): string =>
     known.find((campus) => campus !== before && sameWords(campus[field], typed))?.[field] ?? typed;
-  const institutionShort = asSpelled('institutionShort', row.institutionShort ?? model?.institutionShort ?? row.institution);
+  const institutionShort = asSpelled(
+    'institutionShort',
+    row.institutionShort ?? model?.institutionShort ?? row.institution,
+  );
   return {
     id: before?.id ?? row.id ?? newId(`${institutionShort} ${row.name}`, known),
     name: row.name,
     // "UNAM" in the institution column means the university, not a new name for it.
-    institution: model && sameWords(model.institutionShort, row.institution) ? model.institution : asSpelled('institution', row.institution),
+    institution:
+      model && sameWords(model.institutionShort, row.institution)
+        ? model.institution
+        : asSpelled('institution', row.institution),
     institutionShort,
     town: asSpelled('town', row.town),
     studentDomains: row.studentDomains ?? model?.studentDomains ?? [],
@@ -57,7 +67,9 @@ export function planCampusChanges(existing: Campus[], rows: CampusRow[]): Campus
     if (earlierRow) {
       problems.push(`Row ${row.row}: is the same campus as row ${earlierRow}`);
     } else if (namesake && namesake !== before) {
-      problems.push(`Row ${row.row}: this campus already has the id "${namesake.id}". Use that id, or leave the cell empty`);
+      problems.push(
+        `Row ${row.row}: this campus already has the id "${namesake.id}". Use that id, or leave the cell empty`,
+      );
     } else {
       const after = complete(row, before, all);
       known.set(after.id, after);
@@ -70,7 +82,10 @@ export function planCampusChanges(existing: Campus[], rows: CampusRow[]): Campus
 }
 
 /** Makes all of the changes or none, and returns them. */
-export async function applyCampusRows(connection: Connection, { rows, preview }: { rows: CampusRow[]; preview: boolean }): Promise<CampusChange[]> {
+export async function applyCampusRows(
+  connection: Connection,
+  { rows, preview }: { rows: CampusRow[]; preview: boolean },
+): Promise<CampusChange[]> {
   const db = databaseOn(connection.pool);
   return connection.alone(async () => {
     await migrateToLatest(db);
@@ -78,7 +93,8 @@ export async function applyCampusRows(connection: Connection, { rows, preview }:
     return db.transaction(async (tx) => {
       const changes = planCampusChanges(await tx.select().from(campuses).orderBy(campuses.id), rows);
       if (preview) return changes;
-      for (const { after } of changes) await tx.insert(campuses).values(after).onConflictDoUpdate({ target: campuses.id, set: after });
+      for (const { after } of changes)
+        await tx.insert(campuses).values(after).onConflictDoUpdate({ target: campuses.id, set: after });
       return changes;
     });
   });

@@ -10,7 +10,8 @@ import { withDatabase } from './reach-database.ts';
 
 function describe({ before, after }: CampusChange): string {
   const label = `${after.institutionShort} · ${after.name}`;
-  if (!before) return `Add     ${label} (${[after.id, after.institution, after.town, ...after.studentDomains].join(', ')})`;
+  if (!before)
+    return `Add     ${label} (${[after.id, after.institution, after.town, ...after.studentDomains].join(', ')})`;
   const edits = (Object.keys(after) as (keyof Campus)[])
     .filter((field) => String(before[field]) !== String(after[field]))
     .map((field) => `${field} "${before[field]}" → "${after[field]}"`);

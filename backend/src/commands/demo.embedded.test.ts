@@ -10,7 +10,12 @@ import { DEMO_SIGN_INS } from '../demo/fill.ts';
 test('the demo keeps to its own folder, survives an interrupted fill, and prints its sign-ins', SLOW, async () => {
   const folder = await scratchFolder();
   const nobody = `127.0.0.1:${await getPort()}`;
-  const realSettings = { DATA_DIR: 'real-data', DATABASE_URL: `postgres://${nobody}/real`, SMTP_URL: `smtp://${nobody}`, NODE_ENV: 'production' };
+  const realSettings = {
+    DATA_DIR: 'real-data',
+    DATABASE_URL: `postgres://${nobody}/real`,
+    SMTP_URL: `smtp://${nobody}`,
+    NODE_ENV: 'production',
+  };
 
   const interrupted = startCommand(['demo'], realSettings, folder);
   await vi.waitUntil(() => existsSync(path.join(folder, 'data-demo.new/database')), PATIENTLY);

@@ -28,9 +28,13 @@ test('a bad setting, an unusable folder or an absent database stops the start wi
   await writeFile(path.join(folder, SAMPLE_MARK), '');
   const DATABASE_URL = `postgres://app:hunter2@127.0.0.1:${await getPort()}/app`;
   expect(await refusal({ PORT: 'eighty' })).toContain('PORT must be a number');
-  expect(await refusal({ DATA_DIR: path.join(folder, SAMPLE_MARK, 'data') })).toContain('Cannot write to the data folder');
+  expect(await refusal({ DATA_DIR: path.join(folder, SAMPLE_MARK, 'data') })).toContain(
+    'Cannot write to the data folder',
+  );
   expect(await refusal({ DATABASE_URL })).toMatch(/^Cannot connect to DATABASE_URL(?!.*hunter2)/);
-  expect(await refusal({ DATA_DIR: folder, NODE_ENV: 'production', SMTP_URL: 'smtp://127.0.0.1' })).toContain('holds the demo');
+  expect(await refusal({ DATA_DIR: folder, NODE_ENV: 'production', SMTP_URL: 'smtp://127.0.0.1' })).toContain(
+    'holds the demo',
+  );
 });
 
 test('SIGTERM finishes the request in flight, closes the sockets and exits', SLOW, async () => {
@@ -54,10 +58,17 @@ test('SIGTERM finishes the request in flight, closes the sockets and exits', SLO
 });
 
 test('production logs JSON lines that carry the request id', SLOW, async () => {
-  const server = await serveInProcess({ ...(await storageForTest()), NODE_ENV: 'production', SMTP_URL: 'smtp://127.0.0.1' });
+  const server = await serveInProcess({
+    ...(await storageForTest()),
+    NODE_ENV: 'production',
+    SMTP_URL: 'smtp://127.0.0.1',
+  });
   const { headers } = await fetch(`${server.url}/api/v1/health`);
   await server.end('SIGTERM');
-  const lines = server.output.stdout.trim().split('\n').map((line) => JSON.parse(line));
+  const lines = server.output.stdout
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
   expect(headers.get('strict-transport-security')).toContain('max-age');
   expect(lines.filter(({ reqId }) => reqId === headers.get('x-request-id'))).toMatchObject([
     { req: { method: 'GET', path: '/api/v1/health' } },

@@ -25,7 +25,13 @@ function reclaimDroppedConnections(pool: pg.Pool): void {
 }
 
 export async function openPostgres(url: string, log: Logger): Promise<Connection> {
-  const pool = new pg.Pool({ connectionString: url, max: 12, connectionTimeoutMillis: 10_000, keepAlive: true, keepAliveInitialDelayMillis: 30_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 12,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+  });
   pool.on('error', (error) => log.warn({ err: error }, 'Lost an idle database connection'));
   reclaimDroppedConnections(pool);
   await pool.query('select 1').catch((error: Error) => {

@@ -15,7 +15,10 @@ async function send(path: string, body: string) {
 }
 
 test('a body that is declared too large is refused before any of it is sent', async () => {
-  const request = http.request(`${server.url}/api/v1/auth/sign-in`, { method: 'POST', headers: { ...JSON_TYPE, 'content-length': 2 ** 33 } });
+  const request = http.request(`${server.url}/api/v1/auth/sign-in`, {
+    method: 'POST',
+    headers: { ...JSON_TYPE, 'content-length': 2 ** 33 },
+  });
   request.flushHeaders();
   const [response] = await once(request, 'response');
   request.destroy();
@@ -31,8 +34,14 @@ test('a body of undeclared length is refused as soon as it passes the limit', as
 });
 
 test('deep, broken or prototype-changing JSON is refused, and brackets in text are just text', async () => {
-  expect(await send('/posts', '['.repeat(200_000))).toMatchObject({ status: 400, text: expect.stringContaining('8 levels deep') });
-  expect(await send('/posts', '{"text":')).toMatchObject({ status: 400, text: expect.stringContaining('not valid JSON') });
+  expect(await send('/posts', '['.repeat(200_000))).toMatchObject({
+    status: 400,
+    text: expect.stringContaining('8 levels deep'),
+  });
+  expect(await send('/posts', '{"text":')).toMatchObject({
+    status: 400,
+    text: expect.stringContaining('not valid JSON'),
+  });
   expect((await send('/posts', '{"text":"a","__proto__":{}}')).status).toBe(400);
   expect((await send('/posts', JSON.stringify({ text: '\\"[[[[[[[[[[[[' }))).status).toBe(201);
 });
@@ -43,9 +52,14 @@ test('an empty body with a JSON type is no body', async () => {
 });
 
 test('the depth read from the text is the depth of the value', () => {
-  const depthOf = (value: unknown): number => (value && typeof value === 'object' ? 1 + Math.max(0, ...Object.values(value).map(depthOf)) : 0);
+  const depthOf = (value: unknown): number =>
+    value && typeof value === 'object' ? 1 + Math.max(0, ...Object.values(value).map(depthOf)) : 0;
   fc.assert(
-    fc.property(fc.json({ depthSize: 'large' }), fc.nat(5), (json, limit) => nestsDeeperThan(json, limit) === depthOf(JSON.parse(json)) > limit),
+    fc.property(
+      fc.json({ depthSize: 'large' }),
+      fc.nat(5),
+      (json, limit) => nestsDeeperThan(json, limit) === depthOf(JSON.parse(json)) > limit,
+    ),
     { seed: 1, numRuns: 500 },
   );
 });

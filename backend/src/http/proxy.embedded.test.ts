@@ -12,13 +12,18 @@ async function accessFrom(server: TestServer, origin: string) {
   const { token } = await server.student();
   const headers = { cookie: `${server.ctx.cookieName}=${token}`, origin, 'x-forwarded-host': 'social.example.com' };
   const socket = io(server.url, { transports: ['websocket'], extraHeaders: headers, reconnection: false });
-  const connected = await new Promise((resolve) => socket.once('connect', () => resolve(true)).once('connect_error', () => resolve(false)));
+  const connected = await new Promise((resolve) =>
+    socket.once('connect', () => resolve(true)).once('connect_error', () => resolve(false)),
+  );
   socket.close();
   return { connected, status: (await server.visitor.fetch('/me', { headers })).status };
 }
 
 async function addressesCounted(server: TestServer): Promise<unknown[]> {
-  await server.visitor.fetch('/auth/sign-in', { method: 'POST', headers: { 'x-forwarded-for': '203.0.113.9, 198.51.100.7' } });
+  await server.visitor.fetch('/auth/sign-in', {
+    method: 'POST',
+    headers: { 'x-forwarded-for': '203.0.113.9, 198.51.100.7' },
+  });
   const { rows } = await server.ctx.db.execute("select key from rate_limits where key like 'address:%'");
   return rows.map(({ key }) => key);
 }

@@ -4,7 +4,15 @@ import path from 'node:path';
 import type { Worker } from 'node:worker_threads';
 import { pino } from 'pino';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
-import { PATIENTLY, runCommand, scratchFolder, serveInProcess, SLOW, startCommand, storageForTest } from '../../../testing/processes.ts';
+import {
+  PATIENTLY,
+  runCommand,
+  scratchFolder,
+  serveInProcess,
+  SLOW,
+  startCommand,
+  storageForTest,
+} from '../../../testing/processes.ts';
 import { TestClient } from '../../../testing/client.ts';
 import { startTestServer } from '../../../testing/server.ts';
 import { embeddedFolder, openEmbedded } from './pool.ts';
@@ -59,7 +67,9 @@ test('a slow query leaves the main thread free, and one outside an open transact
   await client.query('begin; create table drafts (n int)');
   const outside = pool.query("select to_regclass('drafts') as found");
   const slow = client.query('select count(*) from generate_series(1, 2000000)').then(() => 'query');
-  expect(await Promise.race([slow, new Promise((resolve) => setImmediate(resolve, 'main thread'))])).toBe('main thread');
+  expect(await Promise.race([slow, new Promise((resolve) => setImmediate(resolve, 'main thread'))])).toBe(
+    'main thread',
+  );
   await slow;
   await client.query('rollback');
   client.release();
@@ -81,7 +91,11 @@ test('a dead database thread stops the server', async () => {
 test('upkeep frees dead rows and writes a checkpoint', async () => {
   const { ctx } = await serverForTest();
   const measure = async () =>
-    (await ctx.db.execute("select pg_relation_size('churn')::int as bytes, checkpoint_lsn from pg_control_checkpoint()")).rows[0]!;
+    (
+      await ctx.db.execute(
+        "select pg_relation_size('churn')::int as bytes, checkpoint_lsn from pg_control_checkpoint()",
+      )
+    ).rows[0]!;
   await ctx.db.execute('create table churn as select generate_series(1, 20000) as n');
   await ctx.db.execute('delete from churn');
   const before = await measure();
@@ -122,7 +136,10 @@ test('a first start that is killed, at either stage, leaves a folder that opens'
   const DATA_DIR = await scratchFolder();
   for (const signs of [['database.new/PG_VERSION', 'database'], ['database']]) {
     const command = startCommand(['serve'], { DATA_DIR });
-    await vi.waitUntil(() => signs.some((sign) => existsSync(path.join(DATA_DIR, sign))), { ...PATIENTLY, interval: 2 });
+    await vi.waitUntil(() => signs.some((sign) => existsSync(path.join(DATA_DIR, sign))), {
+      ...PATIENTLY,
+      interval: 2,
+    });
     await command.end('SIGKILL');
   }
   const { url } = await serveInProcess({ DATA_DIR });
