@@ -9,6 +9,7 @@ import { rereadConversation } from '@/services/post-watch';
 import { keepCommentDraft, restoreCommentDraft, useCommentDrafts } from '@/stores/comment-drafts';
 import { askToConfirm, showToast } from '@/stores/overlays';
 import { useSessionStore } from '@/stores/session';
+import { useGo } from './use-go';
 import { useMe } from './use-me';
 import { usePaged, type Paged } from './use-paged';
 
@@ -35,6 +36,7 @@ function clientIdOf(comment: CommentOrRemoved): string | null {
 /** A post's comments, with the student's own additions and deletions in them at once. */
 export function useCommentThread(postId: string): CommentThread {
   const me = useMe();
+  const go = useGo();
   const params = { id: postId };
   const stored = usePaged(
     'GET /posts/:id/comments',
@@ -84,7 +86,9 @@ export function useCommentThread(postId: string): CommentThread {
         if (useSessionStore.getState().me?.id !== me.id) return;
         setSent((all) => all.filter((comment) => comment !== shown));
         restoreCommentDraft(postId, { text: draft.text, clientId });
-        setError(`Your comment wasn't sent. ${messageOf(failure)}`);
+        const message = `Your comment wasn't sent. ${messageOf(failure)}`;
+        setError(message);
+        if (!go.isFocused()) showToast(message, { label: 'Open', run: () => go.navigate('PostDetail', params) });
         if (failedWith(failure, 'not_found')) void rereadConversation(postId);
       },
     );

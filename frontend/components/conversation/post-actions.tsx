@@ -1,7 +1,7 @@
 import type { ReactionType } from '@student-social/contract/enums';
 import type { Post } from '@student-social/contract/posts';
 import { useRef, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { SaveButton } from '@/components/saved/save-button';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -16,6 +16,8 @@ import { ReachSheet } from './reach-sheet';
 import { ReactionEmoji } from './reaction-emoji';
 import { ReactionPicker, type Anchor } from './reaction-picker';
 
+const POP_SCALE = 1.6;
+
 /** The foot of a post's card: counts and reach, the rule, then Like, the reactions control, Comment and the save mark. */
 export function PostActions({ post, onComment }: { post: Post; onComment(): void }): ReactElement {
   const { tally, react, tapFinger } = useReaction(post);
@@ -24,6 +26,7 @@ export function PostActions({ post, onComment }: { post: Post; onComment(): void
   // Each names its post, because the list may hand this cell to another while one is open.
   const [picker, setPicker] = useState<Anchor & { postId: string }>();
   const [reachOf, setReachOf] = useState<string>();
+  const [pop] = useState(() => new Animated.Value(1));
 
   function openPicker(): void {
     tapFinger();
@@ -33,6 +36,9 @@ export function PostActions({ post, onComment }: { post: Post; onComment(): void
   function choose(type: ReactionType | null): void {
     setPicker(undefined);
     react(type);
+    if (!type) return;
+    pop.setValue(POP_SCALE);
+    Animated.spring(pop, { toValue: 1, friction: 4, useNativeDriver: Platform.OS !== 'web' }).start();
   }
 
   return (
@@ -44,13 +50,13 @@ export function PostActions({ post, onComment }: { post: Post; onComment(): void
           aria-label={labelOf(mine ?? 'like')}
           aria-pressed={mine !== null}
           accessibilityState={{ selected: mine !== null }}
-          onPress={() => react(mine ? null : 'like')}
+          onPress={() => choose(mine ? null : 'like')}
           onLongPress={openPicker}
         >
           <View style={[styles.action, mine && styles.chosen]}>
-            <View style={[styles.mark, layout.centre]}>
+            <Animated.View style={[styles.mark, layout.centre, { transform: [{ scale: pop }] }]}>
               {mine ? <ReactionEmoji type={mine} size="sm" /> : <Icon name="thumbs-up-outline" />}
-            </View>
+            </Animated.View>
             <Text variant="label" tone="teal" selectable={false}>
               {labelOf(mine ?? 'like')}
             </Text>

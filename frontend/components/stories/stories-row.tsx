@@ -9,9 +9,8 @@ import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
 import { useMe } from '@/hooks/use-me';
-import { usePaged } from '@/hooks/use-paged';
+import { useStoryRow } from '@/hooks/use-story-row';
 import { placeKey } from '@/lib/places';
-import { liveAuthors } from '@/lib/stories';
 import { useStoryQueue } from '@/stores/story-queue';
 import { layout } from '@/styles/primitives';
 import { borders, colors, FIXED_LABEL, radii, sizes, space } from '@/styles/tokens';
@@ -52,8 +51,8 @@ function AuthorBubble({ author, onPress }: { author: StoryAuthor; onPress(): voi
 /** The top of Home. Its height never changes. One request. */
 export function StoriesRow({ place }: { place: Place }): ReactElement {
   const go = useGo();
-  const list = usePaged('GET /stories/authors', { query: place });
-  const authors = liveAuthors(list.items);
+  const list = useStoryRow(place);
+  const authors = list.items;
 
   function open(authorId: string): void {
     useStoryQueue.setState({ authorIds: authors.map(({ id }) => id), place });
@@ -97,7 +96,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', height: CELL.height },
   cell: { ...CELL, alignItems: 'center', gap: space.xs },
   caption: { maxWidth: RING },
-  ring: { width: RING, height: RING, borderRadius: radii.full, borderWidth: borders.strong, borderColor: colors.rule },
+  ring: {
+    width: RING,
+    height: RING,
+    borderRadius: radii.full,
+    borderWidth: borders.strong,
+    borderColor: colors.onTealMuted,
+  },
   unseen: { borderWidth: 3, borderColor: colors.coral },
   add: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.surface },
   note: { minHeight: RING, justifyContent: 'center', paddingLeft: space.sm },

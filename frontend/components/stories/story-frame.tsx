@@ -7,9 +7,13 @@ import { MediaImage } from '@/components/media/media-image';
 import { VideoSurface } from '@/components/media/video-surface';
 import { Button } from '@/components/ui/button';
 import { Tag } from '@/components/ui/tag';
+import { useGoBack } from '@/hooks/use-go';
+import { useKeys } from '@/hooks/use-keys';
 import { countView } from '@/hooks/use-stories';
 import { useStoryClock } from '@/hooks/use-story-clock';
 import { counted } from '@/lib/format';
+import { useOverlayStore } from '@/stores/overlays';
+import { useReportTargetStore } from '@/stores/report-target';
 import { layout } from '@/styles/primitives';
 import { colors, space } from '@/styles/tokens';
 import { StoryBars } from './story-bars';
@@ -33,9 +37,15 @@ export function StoryFrame({ story, index, count, onPrevious, onNext }: Props): 
   const [held, setHeld] = useState(false);
   const [stopped, setStopped] = useState(false);
   const [videoProgress, setVideoProgress] = useState(0);
-  const paused = !useIsFocused() || held || stopped;
+
+  const menuOpen = useOverlayStore(({ menu, question }) => menu !== null || question !== null);
+  const reporting = useReportTargetStore(({ target }) => target !== null);
+  const covered = !useIsFocused() || menuOpen || reporting;
+  const paused = covered || held || stopped;
   const isImage = media.kind === 'image';
   const imageProgress = useStoryClock(isImage && state === 'shown' && !paused, onNext);
+  const goBack = useGoBack();
+  useKeys(covered ? {} : { ArrowLeft: onPrevious, ArrowRight: onNext, Escape: goBack });
 
   function onShown(): void {
     setState('shown');

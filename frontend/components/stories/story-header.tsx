@@ -25,7 +25,6 @@ export function StoryHeader({ story: { id, author, createdAt }, stopped, setStop
   const own = useMe().id === author.id;
 
   function openMenu(): void {
-    setStopped(true);
     showMenu(own ? 'Your story' : `${author.displayName}'s story`, [
       own && { label: 'Delete', icon: 'trash-outline', danger: true, run: () => void deleteStory(id) },
       !own && reportAction('story', id),
