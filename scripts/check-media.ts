@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { MediaRef } from '@student-social/contract/common';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import sharp from 'sharp';
-import { upload, waitForUpload } from '../backend/testing/media.ts';
+import { download, upload, waitForUpload } from '../backend/testing/media.ts';
 import { startTestServer, type TestStudent } from '../backend/testing/server.ts';
 import setUp from '../backend/testing/setup-embedded.ts';
 
@@ -43,12 +43,12 @@ async function inspectVideo(bytes: Buffer): Promise<Findings> {
 }
 
 async function describe(student: TestStudent, ref: MediaRef, saveAs: string | undefined): Promise<object> {
-  const download = async (mediaPath: string): Promise<Buffer> => {
-    const bytes = Buffer.from(await (await student.fetch(`/media/${mediaPath}`)).arrayBuffer());
+  const fetchAndSave = async (mediaPath: string): Promise<Buffer> => {
+    const bytes = await download(student, mediaPath);
     if (saveAs) await writeFile(saveAs + mediaPath.slice(mediaPath.indexOf('.')), bytes);
     return bytes;
   };
-  const [full, small] = [await download(ref.path), await download(ref.thumbPath!)];
+  const [full, small] = [await fetchAndSave(ref.path), await fetchAndSave(ref.thumbPath!)];
   const { leftovers, ...found } = await (ref.kind === 'video' ? inspectVideo(full) : inspectImage(full));
   const preview = await inspectImage(small);
   const wrongSize = found.size === `${ref.width}x${ref.height}` ? [] : ['size differs from its MediaRef'];

@@ -62,3 +62,30 @@ export async function sampleVideo(options: SampleVideo = {}): Promise<Buffer> {
 export async function uploadVideo(client: TestClient, purpose: MediaPurpose, options?: SampleVideo): Promise<MediaRef> {
   return uploadUntilReady(client, purpose, await sampleVideo(options));
 }
+
+export async function download(client: TestClient, mediaPath: string | null): Promise<Buffer> {
+  const response = await client.fetch(`/media/${mediaPath}`);
+  if (response.status !== 200) throw new Error(`GET /media/${mediaPath} answered ${response.status}`);
+  return Buffer.from(await response.arrayBuffer());
+}
+
+/** Red, green, blue and alpha at a place given in fractions of the width and height. */
+export async function colourAt(image: Buffer, across: number, down: number): Promise<number[]> {
+  const { data, info } = await sharp(image).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  const at = 4 * (Math.floor(down * info.height) * info.width + Math.floor(across * info.width));
+  return [...data.subarray(at, at + 4)];
+}
+
+/** Which quarters of a sample picture or poster are white. */
+export async function whiteQuarters(image: Buffer): Promise<string[]> {
+  const quarters = {
+    'top left': [0.25, 0.25],
+    'top right': [0.75, 0.25],
+    'bottom left': [0.25, 0.75],
+    'bottom right': [0.75, 0.75],
+  } as const;
+  const white: string[] = [];
+  for (const [name, [across, down]] of Object.entries(quarters))
+    if ((await colourAt(image, across, down)).every((channel) => channel > 200)) white.push(name);
+  return white;
+}

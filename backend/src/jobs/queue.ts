@@ -20,9 +20,16 @@ const STOP_WAIT_MS = 10_000;
 export class JobQueue {
   private readonly boss: PgBoss;
   private readonly workerIds = new Map<string, string>();
+  private state: 'running' | 'stopping' | 'stopped' = 'running';
 
-  constructor(private readonly pool: pg.Pool, log: Logger) {
-    this.boss = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
+  constructor(
+    private readonly pool: pg.Pool,
+    log: Logger,
+  ) {
+    // pg-boss records a late job's outcome without awaiting it, which would crash the process once the pool has closed.
+    const executeSql = async (text: string, values: unknown[]): Promise<{ rows: unknown[] }> =>
+      this.state === 'stopped' ? { rows: [{ count: 0 }] } : pool.query(text, values);
+    this.boss = new PgBoss({ db: { executeSql } });
     this.boss.on('error', (error) => log.error({ err: error }, 'The job queue failed'));
   }
 
@@ -45,19 +52,24 @@ export class JobQueue {
     this.wake(job);
   }
 
-  stop(): Promise<void> {
-    return this.boss.stop({ wait: true, close: false, timeout: STOP_WAIT_MS });
+  async stop(): Promise<void> {
+    this.state = 'stopping';
+    await this.boss.stop({ wait: true, close: false, timeout: STOP_WAIT_MS });
+    this.state = 'stopped';
   }
 
   /** With one server, a job still marked as running at start was cut off. With several, it is retried when it expires. */
   private async retryInterrupted(): Promise<void> {
-    const { rows } = await this.pool.query<{ name: string; id: string }>("select name, id from pgboss.job where state = 'active'");
+    const { rows } = await this.pool.query<{ name: string; id: string }>(
+      "select name, id from pgboss.job where state = 'active'",
+    );
     for (const { name, id } of rows) await this.boss.fail(name, id);
   }
 
   private async work(ctx: Context, job: Job): Promise<void> {
     const options = { pollingIntervalSeconds: IDLE_POLL_SECONDS };
     const workerId = await this.boss.work<{ subjectId?: string }>(job.name, options, async ([queued]) => {
+      if (this.state !== 'running') throw new Error('Fetched as the server stopped, and left for the next');
       try {
         await job.run(ctx, queued?.data.subjectId);
       } catch (error) {

@@ -10,7 +10,9 @@ import { damaged, tooManyPixels } from './refusals.ts';
 /** A feed card on a 390 px screen at pixel ratio 2, and the largest avatar. */
 const CARD_SIZE: ResizeOptions = { width: 680, height: 880, fit: 'inside', withoutEnlargement: true };
 const AVATAR_SIZE: ResizeOptions = { width: 192, height: 192, fit: 'cover', withoutEnlargement: true };
-const QUALITY = { full: 84, small: 64 };
+const QUALITY = { full: 84, small: 70, leastSmall: 46, step: 12 };
+/** What the small rendition of a full-size photo should cost at most, beside it. */
+const SMALL_SHARE = 1 / 4;
 const BLUR_SIDE = 24;
 const DECODE_SECONDS = 60;
 
@@ -31,13 +33,17 @@ export interface Renditions extends Size, Preview {
   full: Buffer;
 }
 
-/** What lists show: a small rendition, and a blur for until it has loaded. */
-export async function previewOf(picture: Sharp, purpose: MediaPurpose): Promise<Preview> {
-  const small = await picture
-    .clone()
-    .resize(purpose === 'avatar' ? AVATAR_SIZE : CARD_SIZE)
-    .webp({ quality: QUALITY.small, smartSubsample: true })
-    .toBuffer();
+async function smallRendition(picture: Sharp, purpose: MediaPurpose, budget: number): Promise<Buffer> {
+  const reduced = picture.clone().resize(purpose === 'avatar' ? AVATAR_SIZE : CARD_SIZE);
+  for (let quality = QUALITY.small; ; quality -= QUALITY.step) {
+    const small = await reduced.clone().webp({ quality, smartSubsample: true }).toBuffer();
+    if (small.length <= budget || quality <= QUALITY.leastSmall) return small;
+  }
+}
+
+/** What lists show: a small rendition, within `budget` bytes if it stays sharp, and a blur for until it has loaded. */
+export async function previewOf(picture: Sharp, purpose: MediaPurpose, budget = Infinity): Promise<Preview> {
+  const small = await smallRendition(picture, purpose, budget);
   const tiny = await sharp(small)
     .flatten({ background: 'white' })
     .resize(BLUR_SIDE, BLUR_SIDE, { fit: 'fill' })
@@ -59,11 +65,9 @@ async function render(file: string, header: Metadata, purpose: MediaPurpose): Pr
     .toBuffer({ resolveWithObject: true });
   const { width, height, channels } = info;
   const picture = sharp(data, { raw: { width, height, channels } });
-  const [full, preview] = await Promise.all([
-    picture.clone().webp({ quality: QUALITY.full, effort: 2 }).toBuffer(),
-    previewOf(picture, purpose),
-  ]);
-  return { width, height, full, ...preview };
+  const full = await picture.clone().webp({ quality: QUALITY.full, effort: 2 }).toBuffer();
+  const budget = Math.max(width, height) === IMAGE_LIMITS.longEdge ? full.length * SMALL_SHARE : Infinity;
+  return { width, height, full, ...(await previewOf(picture, purpose, budget)) };
 }
 
 /** Turns a photo upright, into sRGB and down to size. Of an animation it takes the first frame. */

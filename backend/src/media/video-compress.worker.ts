@@ -81,7 +81,8 @@ async function compress({ source, target, width, height }: CompressTask): Promis
 }
 
 async function posterOf(file: string): Promise<Poster> {
-  const track = (await openVideo(file).getPrimaryVideoTrack())!;
+  const track = await openVideo(file).getPrimaryVideoTrack();
+  if (!track) throw new Error('No frame could be decoded');
   const seconds = await track.computeDuration();
   const sample = (await new VideoSampleSink(track).getSample(Math.min(POSTER_AT_SECONDS, seconds / 2)))!;
   const pixels = new Uint8Array(sample.allocationSize({ format: 'RGBA' }));

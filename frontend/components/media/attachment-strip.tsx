@@ -19,6 +19,7 @@ const TILE_SIDE = 104;
 
 interface PreviewProps {
   attachment: Attachment;
+  /** `contain` shows it whole, and lets a video be played. */
   fit?: 'cover' | 'contain';
 }
 
@@ -30,7 +31,7 @@ function DraftPreview({ attachment: { key, kind }, fit }: PreviewProps): ReactEl
   // Such as HEIC in most browsers. It still uploads.
   if (unreadable) return <Icon name={kind === 'video' ? 'videocam-outline' : 'image-outline'} size="xl" />;
   if (!uri) return null;
-  if (kind === 'video') return <VideoPlayer source={{ uri }} paused muted onError={giveUp} />;
+  if (kind === 'video') return <VideoPlayer source={{ uri }} paused controls={fit === 'contain'} onError={giveUp} />;
   return <Image source={uri} accessibilityLabel="" contentFit={fit} onError={giveUp} style={StyleSheet.absoluteFill} />;
 }
 
@@ -49,7 +50,7 @@ export function AttachmentPreview({ attachment, fit = 'cover' }: PreviewProps): 
       ) : (
         <DraftPreview key={key} attachment={attachment} fit={fit} />
       )}
-      {kind === 'video' && (
+      {kind === 'video' && fit === 'cover' && (
         <MediaLabel style={styles.length}>{durationSec ? videoLength(durationSec) : 'Video'}</MediaLabel>
       )}
     </View>

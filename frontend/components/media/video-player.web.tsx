@@ -44,6 +44,8 @@ export function VideoPlayer({
       playsInline
       muted={muted}
       controls={controls}
+      // A click that pauses must not also press the card around the video.
+      onClick={(event) => controls && event.stopPropagation()}
       onLoadedData={onReady}
       onTimeUpdate={({ currentTarget: { currentTime, duration } }) =>
         duration > 0 && onProgress?.(currentTime / duration)
