@@ -4,7 +4,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 type StoredQuery = DehydratedState['queries'][number];
 
 /** Android cannot read back a stored value of 2 MB, and a character may take three bytes. */
-export const MAX_CACHE_CHARACTERS = 600_000;
+const MAX_CACHE_CHARACTERS = 600_000;
 
 /** What a start with no network shows. These are kept before any detail page or search. */
 const MAIN_ROUTES = /^GET \/(campuses|posts|listings|chats|me\/saved|users\/:id.*)$/;
