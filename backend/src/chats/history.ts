@@ -1,6 +1,6 @@
 import type { ThreadEntry } from '@student-social/contract/chats';
 import type { Page, PageQuery } from '@student-social/contract/common';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { decodeCursor, toPage } from '../db/paging.ts';
 import { preparedOnce } from '../db/prepared.ts';
@@ -26,7 +26,7 @@ const membersQuery = preparedOnce((db) =>
     .prepare('chat_members'),
 );
 
-/** The order is by `seq`, not by time, so a cursor's id is looked up for its number. */
+/** Numbers have no gaps, so a page is a range of them: those below the cursor's message, or the chat's last ones. */
 const pageQuery = preparedOnce((db) => {
   const cursorSeq = db
     .select({ seq: messages.seq })
@@ -36,12 +36,18 @@ const pageQuery = preparedOnce((db) => {
     .select({ seq: sql`${chats.lastSeq} + 1` })
     .from(chats)
     .where(eq(chats.id, chatId));
+  const end = sql`coalesce(${cursorSeq}, ${pastTheEnd})`;
   return db
     .select()
     .from(messages)
-    .where(and(eq(messages.chatId, chatId), lt(messages.seq, sql`coalesce(${cursorSeq}, ${pastTheEnd})`)))
+    .where(
+      and(
+        eq(messages.chatId, chatId),
+        lt(messages.seq, end),
+        gte(messages.seq, sql`${end} - ${sql.placeholder('limit')}`),
+      ),
+    )
     .orderBy(desc(messages.seq))
-    .limit(sql.placeholder('limit'))
     .prepare('messages_page');
 });
 

@@ -2,7 +2,7 @@ import type { Chat } from '@student-social/contract/chats';
 import type { MediaRef, Page, PageQuery } from '@student-social/contract/common';
 import type { SaleStatus } from '@student-social/contract/enums';
 import { toNad } from '@student-social/contract/money';
-import { and, desc, eq, gt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../context.ts';
 import type { Database } from '../db/database.ts';
@@ -102,7 +102,8 @@ const pageOfChats = preparedOnce((db) => {
     )
     .orderBy(desc(chats.lastMessageAt), desc(chats.id))
     .limit(sql.placeholder('limit'));
-  return selectChats(db, inArray(chats.id, ids)).prepare('chats_page');
+  // As an array the ids have one estimate whatever the limit, so the many joins are planned once, not per request.
+  return selectChats(db, sql`${chats.id} = any(array${ids})`).prepare('chats_page');
 });
 
 export async function getChat({ db }: Context, viewer: Viewer, id: string): Promise<Chat> {
