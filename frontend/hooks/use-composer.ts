@@ -89,6 +89,7 @@ export function useComposer(): Composer {
   }
 
   function remove(attachment: Attachment): void {
+    if (underWay.current) return;
     edit(({ attachments }) => ({ attachments: attachments.filter(({ key }) => key !== attachment.key) }));
     uploads.discard([attachment]);
   }

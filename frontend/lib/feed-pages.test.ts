@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { putFirst, updateInPlace } from './feed-pages';
 
 const page = (ids: string, version: string, nextCursor: string | null = 'more') => ({
