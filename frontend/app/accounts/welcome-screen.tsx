@@ -34,13 +34,15 @@ export function WelcomeView(): ReactElement {
             </Text>
           </View>
           <Text role="heading" variant="pageTitle" tone="surface" centred>
-            Every campus, one conversation
+            {'Every campus,\none conversation'}
           </Text>
           <Text tone="onTealMuted" centred>
-            Meet students from Katima Mulilo to Keetmanshoop.
+            Meet students across Namibia, from Katima Mulilo to Keetmanshoop.
           </Text>
         </View>
-        <Image source={dunes} accessibilityLabel="" contentFit="cover" contentPosition="top" style={styles.dunes} />
+        <View style={styles.dunes}>
+<Image source={dunes} accessibilityLabel="" contentPosition="bottom" style={StyleSheet.absoluteFill} />
+</View>
 
         <View style={[styles.ground, { paddingBottom: bottom + space.sm }]}>
           <View style={[styles.column, layout.stack]}>
@@ -73,8 +75,8 @@ const styles = StyleSheet.create({
   page: { flexGrow: 1 },
   column: { width: '100%', maxWidth: sizes.dialog, alignSelf: 'center', paddingHorizontal: space.xl },
   words: { flexGrow: 1, justifyContent: 'center', gap: space.md, paddingTop: space.lg },
-  // The picture is drawn very wide, so any screen shows its middle at one height.
-  dunes: { flexGrow: 1, minHeight: 170, maxHeight: 280 },
+  // The picture is drawn very wide, so any screen shows its middle.
+  dunes: { flexGrow: 2, minHeight: 170, maxHeight: 280 },
   ground: { marginTop: -1, backgroundColor: colors.page },
   offers: { justifyContent: 'space-around', paddingVertical: space.sm },
   offer: { alignItems: 'center', gap: space.xxs },
