@@ -85,7 +85,7 @@ export const LEGAL_PAGES: Record<LegalPageName, LegalPage> = {
       ],
       [
         'Deleting your account',
-        `Your profile and content disappear at once, and are erased with their photos and videos after ${ERASE_AFTER_DAYS} days. The text of messages you sent stays in the other student's chat, from "Deleted user". Reports and moderators' decisions stay on record, reported photos and videos are kept until the report is dealt with, and the operator's backups keep a copy until they are replaced.`,
+        `Your profile and content disappear at once, and are erased with their photos and videos after ${ERASE_AFTER_DAYS} days. The text of messages you sent stays in the other student's chat, from "Deleted user". Reports and moderators' decisions stay on record, a copy of anything reported is kept until the report is dealt with, and the operator's backups keep a copy until they are replaced.`,
       ],
     ],
   },
