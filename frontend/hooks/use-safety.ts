@@ -12,10 +12,7 @@ import { useReportTargetStore } from '@/stores/report-target';
 
 type Named = Pick<Person, 'id' | 'displayName'>;
 
-/** Whether a cached record is this student's content, or a Saved entry that holds some. */
-function isContentOf(userId: string, record: Json | null | undefined): boolean {
-  if (!record) return false;
-  if ('savedAt' in record) return isContentOf(userId, record[String(record.targetType)] as Json | null);
+function isContentOf(userId: string, record: Json): boolean {
   return [record.authorId, record.sellerId, record.organiserId].includes(userId);
 }
 

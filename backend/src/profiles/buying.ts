@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@student-social/contract/common';
 import type { AskedListing } from '@student-social/contract/profiles';
-import { and, count, eq, gt, ne, type SQL } from 'drizzle-orm';
+import { and, eq, gt, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Queryable } from '../db/database.ts';
 import { keyset, toPage } from '../db/paging.ts';
@@ -13,24 +13,18 @@ import { notBlocked } from '../visibility.ts';
 /** Opening a chat is not asking yet. */
 export const holdsMessage: SQL = gt(chats.lastSeq, 0);
 
-/** Over a join of `chat_members`, `chats` and `listings`. */
+/** Written so that only the student's own chats are read, and each one's listing by its key. */
 function askedBy(viewer: Viewer): SQL | undefined {
+  const fromAnother = and(ne(listings.sellerId, viewer.id), notBlocked(viewer.id, listings.sellerId));
   return and(
-    eq(chatMembers.userId, viewer.id),
+    or(eq(chats.lowMemberId, viewer.id), eq(chats.highMemberId, viewer.id)),
     holdsMessage,
-    ne(listings.sellerId, viewer.id),
-    notBlocked(viewer.id, listings.sellerId),
+    sql`(select ${fromAnother} from ${listings} where ${listings.id} = ${chats.listingId})`,
   );
 }
 
-export async function countBuying(db: Queryable, viewer: Viewer): Promise<number> {
-  const [row] = await db
-    .select({ total: count() })
-    .from(chatMembers)
-    .innerJoin(chats, eq(chats.id, chatMembers.chatId))
-    .innerJoin(listings, eq(listings.id, chats.listingId))
-    .where(askedBy(viewer));
-  return row?.total ?? 0;
+export function countBuying(db: Queryable, viewer: Viewer): Promise<number> {
+  return db.$count(chats, askedBy(viewer));
 }
 
 export async function listBuying(ctx: Context, viewer: Viewer, query: PageQuery): Promise<Page<AskedListing>> {
@@ -38,13 +32,12 @@ export async function listBuying(ctx: Context, viewer: Viewer, query: PageQuery)
   const rows = await ctx.db
     .select({
       chatId: chats.id,
-      listingId: listings.id,
+      listingId: sql<string>`${chats.listingId}`,
       lastMessageAt: chats.lastMessageAt,
       unreadCount: chatMembers.unreadCount,
     })
-    .from(chatMembers)
-    .innerJoin(chats, eq(chats.id, chatMembers.chatId))
-    .innerJoin(listings, eq(listings.id, chats.listingId))
+    .from(chats)
+    .innerJoin(chatMembers, and(eq(chatMembers.chatId, chats.id), eq(chatMembers.userId, viewer.id)))
     .where(and(askedBy(viewer), page.where))
     .orderBy(...page.orderBy)
     .limit(page.limit);

@@ -15,7 +15,7 @@ interface Props {
 /** Stands in a list for something hidden or deleted. */
 export function RemovedCard({ label, action, onPress }: Props): ReactElement {
   return (
-    <View style={[layout.card, layout.row, styles.card]}>
+    <View testID="removed-card" style={[layout.card, layout.row, styles.card]}>
       <View style={layout.fill}>
         <RemovedNotice label={label} />
       </View>

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { TabStrip } from '@/components/ui/tab-strip';
 import { useColumn } from '@/hooks/use-layout';
 import { layout } from '@/styles/primitives';
-import { colors } from '@/styles/tokens';
+import { colors, space } from '@/styles/tokens';
 import { Layer } from './layer';
 
 export interface Pane {
@@ -64,7 +64,7 @@ export function TabsUnderHeader<Value extends string>({
   }
 
   const strip = (
-    <View style={[styles.strip, { paddingHorizontal: gutter }]}>
+    <View style={[styles.strip, { paddingHorizontal: gutter - space.md }]}>
       <TabStrip tabs={tabs} value={value} onChange={onChange} />
     </View>
   );

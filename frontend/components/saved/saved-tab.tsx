@@ -50,6 +50,8 @@ export function SavedTab(): ReactElement {
   const filter = { targetType, q: useDebounced(typed).trim() || undefined };
   const { list, counts } = useSaved(filter, usePane().shown);
 
+  const nothingToNarrow = list.items.length === 0 && !list.loading && !targetType && !filter.q && !typing;
+
   function showAll(): void {
     setTyped('');
     setTargetType(undefined);
@@ -88,7 +90,7 @@ export function SavedTab(): ReactElement {
   return (
     <PaneList
       list={list}
-      controls={controls}
+      controls={!nothingToNarrow && controls}
       typing={typing}
       empty={<NothingSaved filter={filter} onClear={showAll} />}
       getItemType={(item) => ('unavailable' in item ? 'placeholder' : item.targetType)}
