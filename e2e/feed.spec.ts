@@ -16,13 +16,21 @@ async function fill(server: TestServer, label: string, count: number, ...authors
     await insertPost(server.ctx, authors[number % authors.length]!, { text: `${label} ${number}` });
 }
 
-async function scrollTo(page: Page, text: string): Promise<void> {
-  await expect(async () => {
-    if ((await card(page, text).count()) === 0) await feed(page).evaluate((list) => (list.scrollTop += 400));
-    expect(await card(page, text).count()).toBe(1);
-  }).toPass({ intervals: [50], timeout: 60_000 });
-  await card(page, text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await expect(card(page, text)).toBeInViewport();
+/** One step toward "Post <wanted>", inside the page, because a cell may be recycled between two calls. */
+async function stepToward(list: HTMLElement, wanted: number): Promise<boolean> {
+  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  const drawn = [...list.querySelectorAll('[data-testid="post-text"]')];
+  const numbers = drawn.map((text) => Number(text.textContent?.replace('Post ', '')) || 0);
+  const target = drawn[numbers.indexOf(wanted)];
+  const before = list.scrollTop;
+  if (target) target.scrollIntoView({ block: 'center' });
+  else list.scrollTop += Math.max(...numbers) < wanted ? 400 : -400;
+  return target !== undefined && Math.abs(list.scrollTop - before) < 1;
+}
+
+async function scrollTo(page: Page, number: number): Promise<void> {
+  await expect.poll(() => feed(page).evaluate(stepToward, number), { intervals: [20], timeout: 60_000 }).toBe(true);
+  await expect(card(page, `Post ${number}`)).toBeInViewport();
 }
 
 /** Where a card is on the screen, once that has held for two frames. */
@@ -51,7 +59,7 @@ test('the feed keeps its place through other screens, tabs and filters', async (
   await fill(server, 'Post', 70, await server.student({ campusId: 'unam-main' }), nust);
   const page = await open(reader);
 
-  await scrollTo(page, 'Post 35');
+  await scrollTo(page, 35);
   const place35 = await placeOf(page, 'Post 35');
   await card(page, 'Post 35').getByTestId('post-text').click();
   await expect(page).toHaveURL(/\/posts\//);
@@ -66,13 +74,13 @@ test('the feed keeps its place through other screens, tabs and filters', async (
   await page.getByRole('tab', { name: 'Home' }).click();
   expect(await placeOf(page, 'Post 35')).toBe(place35);
 
-  await scrollTo(page, 'Post 55');
+  await scrollTo(page, 55);
   const place55 = await placeOf(page, 'Post 55');
   await button(page, 'My campus').click();
   await expect(page).toHaveURL('/?campusId=unam-main');
   await expect(card(page, 'Post 2')).toBeInViewport();
   await expect(page.getByTestId('post-card').filter({ hasText: 'NUST' })).toHaveCount(0);
-  await scrollTo(page, 'Post 20');
+  await scrollTo(page, 20);
   const place20 = await placeOf(page, 'Post 20');
 
   const requests = feedRequests(page);
@@ -103,7 +111,7 @@ test('new posts wait behind a pill, and only those that belong in the filter', a
   await fill(server, 'Post', 30, await server.student({ campusId: 'unam-main' }));
   const page = await open(reader, '/?campusId=unam-main', { viewport: { width: 1280, height: 800 } });
   const pill = button(page, 'New posts');
-  await scrollTo(page, 'Post 12');
+  await scrollTo(page, 12);
   await untilConnected(server, reader);
   const place = await placeOf(page, 'Post 12');
 
@@ -123,7 +131,7 @@ test('new posts wait behind a pill, and only those that belong in the filter', a
   await expect(pill).toBeHidden();
   await expect(texts(page).filter({ hasText: /NUST|block/ })).toHaveCount(0);
 
-  await scrollTo(page, 'Post 12');
+  await scrollTo(page, 12);
   await page.context().setOffline(true);
   await expect(textOn(page, "You're offline")).toBeVisible();
   const offlineOffset = await offset(page);
