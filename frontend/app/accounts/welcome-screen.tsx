@@ -37,12 +37,12 @@ export function WelcomeView(): ReactElement {
             {'Every campus,\none conversation'}
           </Text>
           <Text tone="onTealMuted" centred>
-            Meet students across Namibia, from Katima Mulilo to Keetmanshoop.
+            Meet students across Namibia, from Rundu to Keetmanshoop.
           </Text>
         </View>
         <View style={styles.dunes}>
-<Image source={dunes} accessibilityLabel="" contentPosition="bottom" style={StyleSheet.absoluteFill} />
-</View>
+          <Image source={dunes} accessibilityLabel="" contentPosition="bottom" style={StyleSheet.absoluteFill} />
+        </View>
 
         <View style={[styles.ground, { paddingBottom: bottom + space.sm }]}>
           <View style={[styles.column, layout.stack]}>
