@@ -55,7 +55,7 @@ export function EventSummary({ event }: { event: CampusEvent }): ReactElement {
         </View>
       </Tap>
       <View style={[layout.row, styles.foot]}>
-        <View style={[layout.wrap, layout.fill]}>
+        <View style={[layout.wrap, layout.fill, styles.counts]}>
           {myResponse && <Tag kind="solid" icon="checkmark" label={labelOf(myResponse)} />}
           <Text variant="caption" tone="muted" style={layout.shrink}>
             {attendance(event)}
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   leaf: { minWidth: sizes.avatar.lg, padding: space.sm, borderRadius: radii.lg, backgroundColor: colors.teal },
   tags: { rowGap: space.xs },
+  counts: { rowGap: space.xs, paddingVertical: space.sm },
   foot: {
     marginLeft: space.lg,
     marginRight: space.sm,

@@ -32,14 +32,16 @@ async function turnPicker(label, { moment, confirm }) {
   return openedAt;
 }
 
-function renderInput(mode, value) {
+async function renderInput(mode, value) {
   const onChange = jest.fn();
   renderInApp(<DateTimeInput mode={mode} label="Start" value={value} onChange={onChange} />);
+  // The icon draws again once its font has loaded.
+  await act(async () => {});
   return onChange;
 }
 
 test("a date opens on its value, and is chosen in the phone's own zone", async () => {
-  const onChange = renderInput('date', '2099-03-05');
+  const onChange = await renderInput('date', '2099-03-05');
   expect(screen.getByText('Thu 5 Mar 2099')).toBeOnTheScreen();
   const openedAt = await turnPicker('Start', { moment: new Date(2099, 2, 9, 0, 15), confirm: true });
   expect(openedAt.getDate()).toBe(5);
@@ -47,21 +49,21 @@ test("a date opens on its value, and is chosen in the phone's own zone", async (
 });
 
 test('a time opens on its value, and is chosen on the 24-hour clock', async () => {
-  const onChange = renderInput('time', '09:05');
+  const onChange = await renderInput('time', '09:05');
   const openedAt = await turnPicker('Start', { moment: new Date(2099, 2, 9, 18, 30), confirm: true });
   expect([openedAt.getHours(), openedAt.getMinutes()]).toEqual([9, 5]);
   expect(onChange.mock.calls).toEqual([['18:30']]);
 });
 
 test('confirming an untouched picker takes the whole hour that it offers', async () => {
-  const onChange = renderInput('time', '');
+  const onChange = await renderInput('time', '');
   expect(screen.getByText('Choose a time')).toBeOnTheScreen();
   await turnPicker('Start', { confirm: true });
   expect(onChange).toHaveBeenCalledWith(expect.stringMatching(/^\d\d:00$/));
 });
 
 test('backing out changes nothing', async () => {
-  const onChange = renderInput('date', '2099-03-05');
+  const onChange = await renderInput('date', '2099-03-05');
   await turnPicker('Start', { moment: new Date(2099, 2, 9), confirm: false });
   expect(onChange).not.toHaveBeenCalled();
 });
