@@ -18,7 +18,7 @@ export interface Viewer extends Account {
   campusId: string;
 }
 
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
