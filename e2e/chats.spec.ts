@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { eq } from 'drizzle-orm';
 import { announceChatChange } from '../backend/src/chats/announce.ts';
 import { deviceTokens, messages, users } from '../backend/src/db/schema/index.ts';
@@ -43,8 +43,9 @@ test('acceptance check 8: Message seller on different days opens the same chat, 
   await expect(page).toHaveURL(thread);
   await expect(bubbles(page)).toHaveCount(1);
   await expect(pinned).toContainText('N$ 1,200');
-  await expect(pinned.locator('img[src*="/media/"], img[src^="blob:"]').last()).toHaveJSProperty('complete', true);
-  await expect(pinned.getByRole('img', { name: 'Photo of Calculator' }).last()).toBeVisible();
+  const thumbnail = pinned.getByRole('img', { name: 'Photo of Calculator' }).last();
+  await expect(thumbnail).toBeVisible();
+  await expect(thumbnail).not.toHaveJSProperty('naturalWidth', 0);
   await expect(button(page, 'Reserve')).toHaveCount(0);
   expect(await buyer.all('/chats')).toHaveLength(1);
 
@@ -94,7 +95,11 @@ test('two students talk, with badges, read marks, a photo and refused input', as
   await expect.poll(() => bubbleTexts(sender)).toEqual(['<b>Hi</b> · Read', 'Are you there? · Read']);
 
   await test.step('a failed upload keeps the draft and offers Retry', async () => {
-    await sender.route('**/media?*', (route) => route.fulfill({ status: 507, json: { error: { code: 'storage_full', message: 'No room' } } }), { times: 1 });
+    await sender.route(
+      '**/media?*',
+      (route) => route.fulfill({ status: 507, json: { error: { code: 'storage_full', message: 'No room' } } }),
+      { times: 1 },
+    );
     await chooseFiles(button(sender, 'Add photo'), await sampleImage());
     await button(sender, 'Remove photo 1').waitFor();
     await sendMessage(sender, 'My notes');
@@ -120,12 +125,24 @@ test('a long thread opens at its end, pages back, and keeps its reader in place'
   await expect(textOn(page, 'Followed')).toBeInViewport();
 
   await page.mouse.move(200, 400);
+  await test.step('an earlier page arrives without moving what is on screen', async () => {
+    const asked = new Promise<Route>((hold) => void page.route('**/messages?*cursor=*', hold, { times: 1 }));
+    await expect(async () => {
+      await page.mouse.wheel(0, -700);
+      await expect(button(page, 'Earlier messages')).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [50] });
+    await (await asked).continue();
+    await expect(button(page, 'Earlier messages')).not.toBeInViewport();
+    await expect(textOn(page, 'Line 73.')).toBeInViewport();
+  });
   await expect(async () => {
     await page.mouse.wheel(0, -700);
     await expect(textOn(page, 'Line 1.')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [50] });
   const [newest] = await say(a, id, 'Not followed');
-  await expect.poll(async () => (await a.get<{ otherReadSeq: number }>(`/chats/${id}`)).body.otherReadSeq).toBe(newest!.seq);
+  await expect
+    .poll(async () => (await a.get<{ otherReadSeq: number }>(`/chats/${id}`)).body.otherReadSeq)
+    .toBe(newest!.seq);
   await expect(textOn(page, 'Line 1.')).toBeInViewport();
 
   await sendMessage(page, 'Caught up');

@@ -4,7 +4,10 @@ import type pg from 'pg';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from './errors.ts';
 
-/** Reads are counted in memory, because counting must not cost more than they do. The rest hold across servers. */
+/**
+ * Reads and chat messages are counted in memory, because counting must not cost as much as they do.
+ * The rest hold across servers.
+ */
 export class RateLimiter {
   private readonly counters = new Map<RateClass, RateLimiterMemory | RateLimiterPostgres>();
 
@@ -35,7 +38,7 @@ export class RateLimiter {
     if (existing) return existing;
     const options = { keyPrefix: rate, points: RATE_LIMITS[rate].points, duration: RATE_LIMITS[rate].seconds };
     const counter =
-      rate === 'read'
+      rate === 'read' || rate === 'message'
         ? new RateLimiterMemory(options)
         : new RateLimiterPostgres({
             ...options,
