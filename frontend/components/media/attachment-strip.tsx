@@ -15,7 +15,7 @@ import { MediaImage } from './media-image';
 import { MediaLabel } from './over-media';
 import { VideoPlayer } from './video-player';
 
-const TILE_SIDE = 104;
+const TILE_SIDE = 88;
 
 interface PreviewProps {
   attachment: Attachment;
@@ -101,7 +101,7 @@ export function UploadProgress({ uploads: { progress, cancel } }: { uploads: Att
         style={[layout.fill, styles.meter]}
       >
         <Text variant="label" tone="teal">
-          {percent < 100 ? `Uploading… ${percent}%` : 'Uploaded. Getting it ready…'}
+          {percent < 100 ? `Uploading ${percent}%` : 'Uploaded. Getting it ready…'}
         </Text>
         <View style={styles.track}>
           <View style={[styles.bar, { width: `${percent}%` }]} />
