@@ -332,6 +332,7 @@ CREATE INDEX "uploads_processing" ON "uploads" USING btree ("id") WHERE "uploads
 CREATE INDEX "notifications_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_target" ON "notifications" USING btree ("target_id","user_id");--> statement-breakpoint
+CREATE INDEX "notifications_actor" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "notifications_comment" ON "notifications" USING btree ("comment_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("actor_id","target_id","user_id") WHERE "notifications"."comment_id" is null;--> statement-breakpoint
 CREATE INDEX "posts_newest" ON "posts" USING btree ("created_at","id");--> statement-breakpoint

@@ -1,4 +1,4 @@
-import { and, eq, isNull, notInArray } from 'drizzle-orm';
+import { and, eq, isNull, notInArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { OpenPost } from '../conversation/access.ts';
 import type { Queryable } from '../db/database.ts';
@@ -65,14 +65,20 @@ export function refreshBells({ io }: Context, userIds: string[]): void {
   if (userIds.length > 0) io.to(userIds.map(userRoom)).emit('badges:changed', 'notifications');
 }
 
-/** The same for all who have unread news of a post or event. Call it when that is answered, deleted, hidden or restored. */
-export async function refreshBellsAbout(ctx: Context, targetId: string): Promise<void> {
-  const waiting = await ctx.db
+async function withUnread({ db }: Context, news: SQL): Promise<string[]> {
+  const rows = await db
     .selectDistinct({ userId: notifications.userId })
     .from(notifications)
-    .where(and(eq(notifications.targetId, targetId), isNull(notifications.readAt)));
-  refreshBells(
-    ctx,
-    waiting.map(({ userId }) => userId),
-  );
+    .where(and(news, isNull(notifications.readAt)));
+  return rows.map(({ userId }) => userId);
+}
+
+/** The same for all who have unread news of a post or event. Call it when that is answered, deleted, hidden or restored. */
+export async function refreshBellsAbout(ctx: Context, targetId: string): Promise<void> {
+  refreshBells(ctx, await withUnread(ctx, eq(notifications.targetId, targetId)));
+}
+
+/** Whose bells change when this student is suspended, restored or deleted. */
+export function withUnreadFrom(ctx: Context, actorId: string): Promise<string[]> {
+  return withUnread(ctx, eq(notifications.actorId, actorId));
 }

@@ -8,6 +8,7 @@ import { posts } from '../db/schema/index.ts';
 import { searchVector } from '../db/search.ts';
 import { invalidField, notFound, Refusal } from '../errors.ts';
 import { setAttachments } from '../media/attachments.ts';
+import { refreshBellsAbout } from '../notifications/notify.ts';
 import { postRoom, userRoom } from '../realtime/rooms.ts';
 import type { Viewer } from '../sessions.ts';
 import { blockedIds, postReadable } from '../visibility.ts';
@@ -33,18 +34,16 @@ export async function createPost(
       });
       if (media.length > 1 && media.some(({ kind }) => kind === 'video'))
         throw invalidField('media', 'A post can have images or one video, not both');
-      await tx
-        .insert(posts)
-        .values({
-          id,
-          authorId,
-          campusId,
-          clientId,
-          text,
-          media,
-          search: searchVector(text),
-          createdAt: ctx.clock.now(),
-        });
+      await tx.insert(posts).values({
+        id,
+        authorId,
+        campusId,
+        clientId,
+        text,
+        media,
+        search: searchVector(text),
+        createdAt: ctx.clock.now(),
+      });
       return id;
     },
   );
@@ -69,5 +68,5 @@ export async function deletePost(ctx: Context, viewer: Viewer, id: string): Prom
   await ctx.db.update(posts).set({ status: 'deleted', text: '', search: '', media: [] }).where(eq(posts.id, id));
   forgetWeeklyCounts(ctx);
   ctx.io.to(postRoom(id)).emit('post:changed', { id });
-  ctx.io.to(userRoom(viewer.id)).emit('badges:changed', 'notifications');
+  await refreshBellsAbout(ctx, id);
 }

@@ -4,8 +4,8 @@ import type { Context } from '../context.ts';
 import { keyset, toPage } from '../db/paging.ts';
 import { blocks, profiles, users } from '../db/schema/index.ts';
 import { invalidField, notFound } from '../errors.ts';
+import { refreshBells } from '../notifications/notify.ts';
 import { personColumns, toPerson } from '../people.ts';
-import { userRoom } from '../realtime/rooms.ts';
 
 export async function listBlocked({ db }: Context, blockerId: string, query: PageQuery): Promise<Page<Person>> {
   const page = keyset('newest', blocks.createdAt, blocks.blockedId, query);
@@ -25,16 +25,12 @@ export async function listBlocked({ db }: Context, blockerId: string, query: Pag
   );
 }
 
-function announce({ io }: Context, ...userIds: string[]): void {
-  io.to(userIds.map(userRoom)).emit('badges:changed', 'notifications');
-}
-
 export async function block(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
   const [blocked] = await ctx.db.select({ id: profiles.id }).from(profiles).where(eq(profiles.id, blockedId));
   if (!blocked) throw notFound('student');
   if (blocked.id === blockerId) throw invalidField('userId', "You can't block yourself");
   await ctx.db.insert(blocks).values({ blockerId, blockedId, createdAt: ctx.clock.now() }).onConflictDoNothing();
-  announce(ctx, blockerId, blocked.id);
+  refreshBells(ctx, [blockerId, blockedId]);
 }
 
 export async function unblock(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
@@ -42,5 +38,5 @@ export async function unblock(ctx: Context, blockerId: string, blockedId: string
     .delete(blocks)
     .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)))
     .returning();
-  if (lifted.length > 0) announce(ctx, blockerId, blockedId);
+  if (lifted.length > 0) refreshBells(ctx, [blockerId, blockedId]);
 }

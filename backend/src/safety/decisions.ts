@@ -6,6 +6,7 @@ import type { Queryable } from '../db/database.ts';
 import { keyset, toPage } from '../db/paging.ts';
 import { decisions, reports, users } from '../db/schema/index.ts';
 import { invalidField, notFound, Refusal } from '../errors.ts';
+import { refreshBells, withUnreadFrom } from '../notifications/notify.ts';
 import { MODERATORS_ROOM } from '../realtime/rooms.ts';
 import { endSessionsOf } from '../sessions.ts';
 import { NOTHING_TO_ANNOUNCE, setHidden, type Announcement } from './hiding.ts';
@@ -20,7 +21,10 @@ async function setSuspended(tx: Queryable, userId: string, suspended: boolean): 
     .update(users)
     .set({ status })
     .where(and(eq(users.id, userId), eq(users.status, from)));
-  return suspended ? (ctx) => endSessionsOf(ctx, userId) : NOTHING_TO_ANNOUNCE;
+  return async (ctx) => {
+    if (suspended) await endSessionsOf(ctx, userId);
+    refreshBells(ctx, await withUnreadFrom(ctx, userId));
+  };
 }
 
 async function apply(

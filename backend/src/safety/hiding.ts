@@ -6,6 +6,7 @@ import { recountPost } from '../conversation/counts.ts';
 import type { Queryable } from '../db/database.ts';
 import { comments, events, listings, messages, posts, stories } from '../db/schema/index.ts';
 import { invalidField } from '../errors.ts';
+import { refreshBellsAbout } from '../notifications/notify.ts';
 import { postRoom } from '../realtime/rooms.ts';
 
 /** Tells open screens, once the change has been committed. */
@@ -14,7 +15,10 @@ export type Announcement = (ctx: Context) => unknown;
 export const NOTHING_TO_ANNOUNCE: Announcement = () => undefined;
 
 function postChanged(id: string): Announcement {
-  return ({ io }) => io.to(postRoom(id)).emit('post:changed', { id });
+  return (ctx) => {
+    ctx.io.to(postRoom(id)).emit('post:changed', { id });
+    return refreshBellsAbout(ctx, id);
+  };
 }
 
 /** Hides content or brings it back. What its author deleted stays deleted. */
@@ -44,7 +48,7 @@ export async function setHidden(tx: Queryable, type: ReportTarget, id: string, h
       return NOTHING_TO_ANNOUNCE;
     case 'event':
       await tx.update(events).set({ hidden }).where(eq(events.id, id));
-      return NOTHING_TO_ANNOUNCE;
+      return (ctx) => refreshBellsAbout(ctx, id);
     case 'listing':
       await tx.update(listings).set({ hidden }).where(eq(listings.id, id));
       return (ctx) => announceListingChange(ctx, id);

@@ -179,3 +179,15 @@ test("a deleted student's words leave the history, but not an open report", asyn
   expect((await decisionFor(closed.id)).text).toBe('');
   expect((await caseFor(open.id)).preview.text).toBe(SECRET);
 });
+
+test.each(['hide', 'suspend'])('the bell is told when a %s takes its news away', async (action) => {
+  const [author, reader] = await pair();
+  const { id } = await CONTENT.comment(author, reader);
+  expect((await reader.get('/me/badges')).body.notifications).toBe(1);
+  const socket = await reader.connect();
+  const told = new Promise((done) => socket.once('badges:changed', done));
+  await resolve((await report(reader, 'comment', id)).body.id, action);
+  expect(await told).toBe('notifications');
+  expect((await reader.get('/me/badges')).body.notifications).toBe(0);
+  socket.close();
+});

@@ -24,6 +24,7 @@ export const notifications = pgTable(
       .on(t.userId)
       .where(sql`${t.readAt} is null`),
     index('notifications_target').on(t.targetId, t.userId),
+    index('notifications_actor').on(t.actorId),
     index('notifications_comment').on(t.commentId),
     // Reacting again after withdrawing must not ring the bell again.
     uniqueIndex('notifications_once')
