@@ -1,6 +1,7 @@
 // npm runs this when it packs, when it installs from a git URL, and on every ordinary install, which needs no build.
 import { spawnSync } from 'node:child_process';
-import { realpathSync } from 'node:fs';
+import { existsSync, realpathSync } from 'node:fs';
+import { markInstalled } from './install-stamp.mjs';
 
 const { npm_command: command = '', npm_config_local_prefix: project = '.' } = process.env;
 const isPacking = ['pack', 'publish'].includes(command);
@@ -11,3 +12,7 @@ if (isPacking || isAnothersDependency) {
   const { status } = spawnSync(process.execPath, ['scripts/bootstrap.mjs', 'build'], { stdio: ['ignore', 2, 2] });
   process.exit(status ?? 1);
 }
+
+// An install that brought the build tools need not be repeated by the first start or build.
+const hasBuildTools = ['tsx', 'expo'].every((name) => existsSync(`node_modules/${name}`));
+if (['install', 'ci'].includes(command) && hasBuildTools) markInstalled();
