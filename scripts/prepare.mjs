@@ -7,6 +7,15 @@ const { npm_command: command = '', npm_config_local_prefix: project = '.' } = pr
 const isPacking = ['pack', 'publish'].includes(command);
 const isAnothersDependency = realpathSync(project) !== realpathSync('.');
 
+// npm would link its temporary clone into the global folder, then delete the clone.
+const { _PACOTE_NO_PREPARE_: gitSource, npm_config_global: isGlobal } = process.env;
+if (gitSource && isGlobal === 'true') {
+  console.error(
+    'npm cannot install this globally from a git URL. Run "npm pack <url>", then install the file that it writes',
+  );
+  process.exit(1);
+}
+
 if (isPacking || isAnothersDependency) {
   // Progress goes to stderr, because `npm pack` answers on stdout.
   const { status } = spawnSync(process.execPath, ['scripts/bootstrap.mjs', 'build'], { stdio: ['ignore', 2, 2] });
