@@ -27,4 +27,6 @@ test('the demo keeps to its own folder, survives an interrupted fill, and prints
   const visitor = new TestClient(await demo.printed(/running at (\S+)/));
   expect((await visitor.post('/auth/code/request', { email: 'new@example.com' })).body).toEqual({ delivery: 'outbox' });
   expect(await readdir(folder)).toEqual(['data-demo']);
+  for (const { role, email, password } of DEMO_SIGN_INS)
+    expect((await visitor.post('/auth/sign-in', { email, password })).body).toMatchObject({ user: { role } });
 });
