@@ -41,7 +41,7 @@ export async function waitForUpload(client: TestClient, uploadId: string): Promi
   }
 }
 
-async function uploadUntilReady(client: TestClient, purpose: MediaPurpose, bytes: Buffer): Promise<MediaRef> {
+export async function uploadUntilReady(client: TestClient, purpose: MediaPurpose, bytes: Buffer): Promise<MediaRef> {
   const { uploadId, error, ...ref } = (await upload(client, purpose, bytes)).body;
   if (error) throw new Error(`The upload was refused: ${error.message}`);
   const state = uploadId ? await waitForUpload(client, uploadId) : undefined;
