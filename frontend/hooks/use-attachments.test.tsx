@@ -21,7 +21,6 @@ jest.mock('expo-image-manipulator', () => ({
 jest.mock('expo-image-picker', () => ({
   VideoExportPreset: {},
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
   launchCameraAsync: jest.fn(async () => ({ assets: null })),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -87,11 +86,19 @@ test('a fifth photo is left out, with a reason', async () => {
 });
 
 test.each([
-  ['camera', 'requestCameraPermissionsAsync', /turn on Camera/],
-  ['library', 'requestMediaLibraryPermissionsAsync', /turn on Photos/],
-])('a denied %s permission explains how to enable it', async (from, request, advice) => {
+  [
+    'camera',
+    () => ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false }),
+    /turn on Camera/,
+  ],
+  [
+    'library',
+    () => ImagePicker.launchImageLibraryAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' }),
+    /turn on Photos/,
+  ],
+])('a denied %s permission explains how to enable it', async (from, deny, advice) => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  ImagePicker[request].mockResolvedValueOnce({ granted: false });
+  deny();
   const { result } = renderHook(() => useAttachments('post'));
 
   expect(await result.current.pick({ max: 1, from })).toEqual([]);

@@ -23,6 +23,10 @@ function noteNetwork({ isConnected }: NetworkState): void {
   useConnectionStore.setState({ deviceOnline: isConnected !== false });
 }
 
+function readNetwork(): void {
+  void getNetworkStateAsync().then(noteNetwork);
+}
+
 /** Keeps the offline state true, and pauses and resumes reads with it. */
 export function watchConnectivity(): void {
   // Replaces react-query's own listener, which knows nothing of an unreachable server.
@@ -35,6 +39,8 @@ export function watchConnectivity(): void {
     }),
   );
   addNetworkStateListener(noteNetwork);
-  void getNetworkStateAsync().then(noteNetwork);
+  readNetwork();
+  // After a sleep, Android's last event may wrongly say "no network": https://github.com/expo/expo/issues/47846
+  setInterval(() => useConnectionStore.getState().deviceOnline || readNetwork(), PROBE_EVERY_MS);
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 }

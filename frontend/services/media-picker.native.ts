@@ -29,20 +29,9 @@ async function prepare(asset: ImagePicker.ImagePickerAsset): Promise<PickedFile>
   return { kind, bytes: file.size, durationSec, keep: () => keepDraftFile(file) };
 }
 
-export async function pickFiles({
-  from,
-  max,
-  photos,
-  videoSeconds,
-  square,
-}: PickRequest): Promise<PickedFile[] | 'denied'> {
-  const [askPermission, launch] =
-    from === 'camera'
-      ? [ImagePicker.requestCameraPermissionsAsync, ImagePicker.launchCameraAsync]
-      : [ImagePicker.requestMediaLibraryPermissionsAsync, ImagePicker.launchImageLibraryAsync];
-  if (!(await askPermission()).granted) return 'denied';
-
-  const { assets } = await launch({
+function choose({ from, max, photos, videoSeconds, square }: PickRequest): Promise<ImagePicker.ImagePickerResult> {
+  const launch = from === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  return launch({
     mediaTypes: [...(photos ? ['images' as const] : []), ...(videoSeconds ? ['videos' as const] : [])],
     allowsMultipleSelection: from === 'library' && max > 1,
     selectionLimit: max,
@@ -53,9 +42,19 @@ export async function pickFiles({
     // iOS compresses a video before handing it over. Android has no such option.
     videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
   });
+}
+
+/** The system's photo picker hands over only what is chosen, so the app never asks to read the whole library. */
+export async function pickFiles(request: PickRequest): Promise<PickedFile[] | 'denied'> {
+  if (request.from === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
+  const chosen = await choose(request).catch((error: { code?: string }) => {
+    // Up to Android 9, the camera asks for storage as it opens.
+    if (!error.code?.includes('PERMISSION')) throw error;
+  });
+  if (!chosen) return 'denied';
 
   const files: PickedFile[] = [];
   // One at a time: a decoded photo takes 50 MB or more.
-  for (const asset of assets ?? []) files.push(await prepare(asset));
+  for (const asset of chosen.assets ?? []) files.push(await prepare(asset));
   return files;
 }

@@ -1,6 +1,8 @@
 import * as SecureStore from 'expo-secure-store';
 
 const KEY = 'session-token';
+/** A backup must not carry a session to another iPhone. */
+const THIS_PHONE_ONLY = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** Whether a session may exist that this app cannot see. */
 export const USES_COOKIE = false;
@@ -10,5 +12,5 @@ export function readToken(): Promise<string | null> {
 }
 
 export function writeToken(token: string | null): Promise<void> {
-  return token ? SecureStore.setItemAsync(KEY, token) : SecureStore.deleteItemAsync(KEY);
+  return token ? SecureStore.setItemAsync(KEY, token, THIS_PHONE_ONLY) : SecureStore.deleteItemAsync(KEY);
 }

@@ -2,6 +2,17 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { accountStorage, onAccountChange } from '@/services/account-storage';
 import { onOtherTabChange } from '@/services/other-tabs';
+import { showToast } from './overlays';
+
+const storage = {
+  ...accountStorage,
+  // Android cannot read back a value of 2 MB. Starting empty beats a form that waits for its draft for ever.
+  getItem: (key: string) => accountStorage.getItem(key).catch(() => null),
+  setItem: (key: string, value: string) =>
+    accountStorage
+      .setItem(key, value)
+      .catch(() => showToast('Your device has no room to keep drafts. Free some space before you close the app')),
+};
 
 /**
  * A store that is kept on the device for the signed-in account, and emptied at sign-out.
@@ -17,7 +28,7 @@ export function createAccountStore<State extends object>(
     persist(() => empty, {
       name,
       version: 1,
-      storage: createJSONStorage(() => accountStorage),
+      storage: createJSONStorage(() => storage),
       merge: (stored, current) => ({ ...current, ...(stored as State | undefined), restored: true }),
       skipHydration: true,
     }),

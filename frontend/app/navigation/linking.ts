@@ -1,10 +1,12 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 import type { ScreenParams } from '@/lib/screens';
 import { SERVER_URL } from '@/services/server-address';
 
 export const linking: LinkingOptions<ScreenParams> = {
   prefixes: [createURL('/'), SERVER_URL],
+  // Phones only. The default gives up after 150 ms, which loses the link on a slow start.
+  getInitialURL: getLinkingURL,
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -1,7 +1,8 @@
 import { REACTION_TYPES, type ReactionType } from '@student-social/contract/enums';
 import type { ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from '@/components/ui/overlay';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { labelOf } from '@/lib/format';
@@ -37,7 +38,7 @@ export function ReactionPicker({ anchor, current, onChoose, onClose }: Props): R
   };
 
   return (
-    <Modal aria-label="Reactions" transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Overlay aria-label="Reactions" onRequestClose={onClose}>
       <View onAccessibilityEscape={onClose} style={[styles.tray, place]}>
         {REACTION_TYPES.map((type) => (
           <Tap
@@ -56,7 +57,7 @@ export function ReactionPicker({ anchor, current, onChoose, onClose }: Props): R
         ))}
       </View>
       <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={layout.fill} />
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -30,7 +30,8 @@ export function VideoPlayer({
   useEffect(() => void Object.assign(player, { muted }), [player, muted]);
 
   useEffect(() => {
-    if (paused) return player.pause();
+    // Android's `pause` returns a value, which React must not take for a clean-up.
+    if (paused) return void player.pause();
     player.play();
     // The system pauses a video in the background, and without controls the student could not start it again.
     const watch = AppState.addEventListener('change', (state) => state === 'active' && !controls && player.play());

@@ -1,7 +1,8 @@
 import type { MediaRef } from '@student-social/contract/common';
 import { useState, type ReactElement } from 'react';
-import { Animated, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from '@/components/ui/overlay';
 import { useKeys } from '@/hooks/use-keys';
 import { useZoom } from '@/hooks/use-zoom';
 import { fitted, MAX_ZOOM, UNZOOMED, type Point } from '@/lib/zoom';
@@ -103,15 +104,9 @@ export function ViewerHost(): ReactElement | null {
   const { images, index } = useViewerStore();
   if (!images[index]) return null;
   return (
-    <Modal
-      aria-label="Photo viewer"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={closeViewer}
-    >
+    <Overlay aria-label="Photo viewer" onRequestClose={closeViewer}>
       <Viewer images={images} index={index} />
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useSendReport } from '@/hooks/use-safety';
 import { failedWith, messageOf } from '@/lib/api-error';
 import { labelOf } from '@/lib/format';
-import { askToConfirm, showToast } from '@/stores/overlays';
+import { showToast } from '@/stores/overlays';
 import { useReportTargetStore, type Reported } from '@/stores/report-target';
 import { layout } from '@/styles/primitives';
 
@@ -36,26 +36,24 @@ function ReportForm({ target }: { target: Reported }): ReactElement {
     mutate({ ...target, reason, note }, { onSuccess });
   }
 
-  async function leave(): Promise<void> {
-    if (note.trim() === '') return close();
-    setAsking(true);
-    if (
-      await askToConfirm({
-        title: 'Discard this report?',
-        message: "Your note won't be sent.",
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep writing',
-      })
-    )
-      close();
-    setAsking(false);
+  // Asked in the sheet itself, because iOS cannot open a dialog while a sheet is leaving.
+  if (asking) {
+    return (
+      <Sheet visible title="Discard this report?" onClose={() => setAsking(false)}>
+        <ScrollView contentContainerStyle={layout.stack}>
+          <Text>{"Your note won't be sent."}</Text>
+          <Button label="Discard" onPress={close} />
+          <Button kind="outline" label="Keep writing" onPress={() => setAsking(false)} />
+        </ScrollView>
+      </Sheet>
+    );
   }
 
   return (
     <Sheet
-      visible={!asking}
+      visible
       title={`Report this ${target.targetType === 'user' ? 'student' : target.targetType}`}
-      onClose={() => void leave()}
+      onClose={() => (note.trim() === '' ? close() : setAsking(true))}
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>
         <Text tone="muted">Moderators get a copy of it. The other student is not told who reported.</Text>

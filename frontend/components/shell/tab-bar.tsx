@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function TabBar({ shape, active, onPress }: Props): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const { messages, reports } = useBadges();
   const unread: Partial<Record<TabName, number>> = { Chats: messages, Profile: reports };
 
@@ -34,7 +34,11 @@ export function TabBar({ shape, active, onPress }: Props): ReactElement {
     <View
       role="navigation"
       aria-label="Main"
-      style={shape === 'rail' ? styles.rail : [styles.capsule, { bottom: bottom + sizes.tabBarInset }]}
+      style={
+        shape === 'rail'
+          ? [styles.rail, { width: sizes.rail + left, paddingLeft: left, paddingTop: top, paddingBottom: bottom }]
+          : [styles.capsule, { marginBottom: bottom, marginLeft: left, marginRight: right }]
+      }
     >
       <View role="tablist" style={shape === 'rail' ? styles.column : styles.row}>
         {TABS.map(({ name, icon, activeIcon }) => {
@@ -68,12 +72,13 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: sizes.tabBarInset,
     right: sizes.tabBarInset,
+    bottom: sizes.tabBarInset,
     height: sizes.tabBar,
     borderRadius: radii.full,
     backgroundColor: colors.teal,
     boxShadow: shadows.floating,
   },
-  rail: { width: sizes.rail, justifyContent: 'center', backgroundColor: colors.teal },
+  rail: { justifyContent: 'center', backgroundColor: colors.teal },
   row: { flex: 1, flexDirection: 'row', paddingHorizontal: space.sm },
   column: { gap: space.xl },
   tab: { flexGrow: 1, alignItems: 'center', gap: space.xxs },

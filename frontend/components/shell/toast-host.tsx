@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useOverlayStore } from '@/stores/overlays';
 import { layout } from '@/styles/primitives';
 import { colors, radii, shadows, sizes, space } from '@/styles/tokens';
@@ -15,7 +16,8 @@ function dismiss(): void {
 
 export function ToastHost(): ReactElement {
   const toast = useOverlayStore((state) => state.toast);
-  const bottom = useSafeAreaInsets().bottom + sizes.tabBar + sizes.tabBarInset + space.md;
+  const bottom =
+    Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + sizes.tabBar + sizes.tabBarInset + space.md;
 
   useEffect(() => {
     if (!toast) return;

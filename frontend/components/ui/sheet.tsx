@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/use-layout';
 import { layout } from '@/styles/primitives';
 import { colors, radii, sizes, space } from '@/styles/tokens';
 import { IconButton } from './icon-button';
+import { Overlay } from './overlay';
 import { SectionTitle } from './text';
 
 interface ScrimProps {
@@ -19,21 +20,14 @@ interface ScrimProps {
 
 /** Dims the screen behind its child. A press outside, Escape and Android's back button close it. */
 export function Scrim({ label, visible, onClose, onDismiss, centred, children }: ScrimProps): ReactElement {
+  const { top } = useSafeAreaInsets();
   return (
-    <Modal
-      aria-label={label}
-      visible={visible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      onDismiss={onDismiss}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, centred && styles.centred]}>
+    <Overlay aria-label={label} visible={visible} onRequestClose={onClose} onDismiss={onDismiss}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, centred && styles.centred, { paddingTop: top }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
