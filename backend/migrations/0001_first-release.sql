@@ -236,6 +236,7 @@ CREATE TABLE "saved_items" (
 	"user_id" uuid NOT NULL,
 	"target_type" text NOT NULL,
 	"target_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
 	"price_cents" integer,
 	"saved_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "saved_items_user_id_target_id_pk" PRIMARY KEY("user_id","target_id")
@@ -312,11 +313,13 @@ CREATE UNIQUE INDEX "messages_order" ON "messages" USING btree ("chat_id","seq")
 CREATE UNIQUE INDEX "messages_client" ON "messages" USING btree ("sender_id","chat_id","client_id");--> statement-breakpoint
 CREATE INDEX "comments_post" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "comments_client" ON "comments" USING btree ("author_id","client_id");--> statement-breakpoint
+CREATE INDEX "reactions_newest" ON "reactions" USING btree ("post_id","created_at","user_id");--> statement-breakpoint
 CREATE INDEX "reactions_user" ON "reactions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_user" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_session" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "event_responses_user" ON "event_responses" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "events_soonest" ON "events" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "events_soonest" ON "events" USING btree ("starts_at","id","ends_at");--> statement-breakpoint
+CREATE INDEX "events_campus" ON "events" USING btree ("campus_id","starts_at","id","ends_at");--> statement-breakpoint
 CREATE INDEX "events_ending" ON "events" USING btree ("ends_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "events_client" ON "events" USING btree ("organiser_id","client_id");--> statement-breakpoint
 CREATE INDEX "listings_newest" ON "listings" USING btree ("created_at","id");--> statement-breakpoint
@@ -345,9 +348,10 @@ CREATE INDEX "decisions_subject" ON "decisions" USING btree ("subject_id");--> s
 CREATE INDEX "reports_open" ON "reports" USING btree ("created_at","id") WHERE "reports"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_target" ON "reports" USING btree ("target_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
-CREATE INDEX "saved_newest" ON "saved_items" USING btree ("user_id","saved_at","target_id");--> statement-breakpoint
+CREATE INDEX "saved_newest" ON "saved_items" USING btree ("user_id","saved_at","target_id","target_type","owner_id");--> statement-breakpoint
 CREATE INDEX "saved_target" ON "saved_items" USING btree ("target_id");--> statement-breakpoint
-CREATE INDEX "stories_expiry" ON "stories" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "stories_expiry" ON "stories" USING btree ("expires_at","author_id");--> statement-breakpoint
+CREATE INDEX "stories_author" ON "stories" USING btree ("author_id","expires_at");--> statement-breakpoint
 CREATE INDEX "stories_newest" ON "stories" USING btree ("created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "stories_client" ON "stories" USING btree ("author_id","client_id");--> statement-breakpoint
 CREATE INDEX "story_views_viewer" ON "story_views" USING btree ("viewer_id","story_id");

@@ -76,7 +76,7 @@ export function storyReadable(viewerId: ViewerId, now: Date | Placeholder): SQL 
   return all(notDeleted(stories.status), gt(stories.expiresAt, now), canSeeStudent(viewerId, stories.authorId));
 }
 
-export function storyBrowsable(viewerId: ViewerId, now: Date): SQL {
+export function storyBrowsable(viewerId: ViewerId, now: Date | Placeholder): SQL {
   return all(storyReadable(viewerId, now), eq(stories.status, 'visible'));
 }
 
@@ -94,11 +94,10 @@ export function hasSaved(viewerId: ViewerId, targetId: SQLWrapper): SQL<boolean>
   return existsIn(savedItems, eq(savedItems.userId, viewerId), eq(savedItems.targetId, targetId)).mapWith(Boolean);
 }
 
+/** As a list of ids, so that finding a student's own events does not read everyone's. */
 export function organisesOrAnswered(viewerId: ViewerId): SQL {
-  return anyOf(
-    eq(events.organiserId, viewerId),
-    existsIn(eventResponses, eq(eventResponses.eventId, events.id), eq(eventResponses.userId, viewerId)),
-  );
+  return sql`${events.id} = any(array(select ${events.id} from ${events} where ${events.organiserId} = ${viewerId}
+    union all select ${eventResponses.eventId} from ${eventResponses} where ${eventResponses.userId} = ${viewerId}))`;
 }
 
 export function eventReadable(viewerId: ViewerId): SQL {

@@ -1,6 +1,7 @@
 import type { Me } from '@student-social/contract/accounts';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context.ts';
+import { preparedOnce } from '../db/prepared.ts';
 import { campuses, profiles, users } from '../db/schema/index.ts';
 import { notFound } from '../errors.ts';
 import { avatarUrl } from '../people.ts';
@@ -9,12 +10,17 @@ import { avatarUrl } from '../people.ts';
 export const isVerified: SQL<boolean> = sql`exists (select 1 from ${campuses}
   where ${campuses.id} = ${profiles.campusId} and split_part(${users.studentEmail}, '@', 2) = any(${campuses.studentDomains}))`;
 
-export async function findMe({ db, config }: Context, userId: string): Promise<Me> {
-  const [row] = await db
+const meQuery = preparedOnce((db) =>
+  db
     .select({ user: users, profile: profiles, verified: isVerified })
     .from(users)
     .leftJoin(profiles, eq(profiles.id, users.id))
-    .where(eq(users.id, userId));
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('me'),
+);
+
+export async function findMe({ db, config }: Context, userId: string): Promise<Me> {
+  const [row] = await meQuery(db).execute({ userId });
   if (!row?.user.email) throw notFound('account');
 
   const { user, profile, verified } = row;

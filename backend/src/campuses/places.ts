@@ -1,5 +1,5 @@
 import type { Place } from '@student-social/contract/common';
-import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../db/database.ts';
 import { campuses } from '../db/schema/index.ts';
@@ -15,18 +15,32 @@ export function isInTown(name: string | Placeholder): SQL {
   return sql`lower(${name}) = lower(${campuses.town})`;
 }
 
-/** Selects the rows of `campuses` that make up an institution or a town. */
-export function campusesIn({ institution, town }: Place): SQL | undefined {
-  return and(institution ? isOfInstitution(institution) : undefined, town ? isInTown(town) : undefined);
+/** The campuses that make up a place, or undefined for everywhere. */
+export async function campusIdsIn(
+  db: Queryable,
+  { campusId, institution, town }: Place,
+): Promise<string[] | undefined> {
+  if (!institution && !town) return campusId ? [campusId] : undefined;
+  const rows = await db
+    .select({ id: campuses.id })
+    .from(campuses)
+    .where(
+      and(
+        campusId ? eq(campuses.id, campusId) : undefined,
+        institution ? isOfInstitution(institution) : undefined,
+        town ? isInTown(town) : undefined,
+      ),
+    );
+  return rows.map(({ id }) => id);
 }
 
-/** Narrows rows to a place, by the column that holds their campus. */
-export function inPlace(campusColumn: PgColumn, place: Place): SQL | undefined {
-  const wider = campusesIn(place);
-  return and(
-    place.campusId ? eq(campusColumn, place.campusId) : undefined,
-    wider && sql`${campusColumn} in (select ${campuses.id} from ${campuses} where ${wider})`,
-  );
+/**
+ * Narrows rows to a place, by the column that holds their campus. It names the campuses outright:
+ * behind a subquery the planner cannot tell a quiet town, and reads every row.
+ */
+export async function inPlace(db: Queryable, campusColumn: PgColumn, place: Place): Promise<SQL | undefined> {
+  const ids = await campusIdsIn(db, place);
+  return ids && inArray(campusColumn, ids);
 }
 
 export async function assertCampusExists(db: Queryable, campusId: string): Promise<void> {

@@ -32,7 +32,12 @@ async function sharedTotals(ctx: Context): Promise<Counts> {
   return counts;
 }
 
-/** So that students see their own post counted at once. */
+/** So that students see their own post counted at once, with no recount for every post written. */
+export function countNewPost({ db }: Context, campusId: string): void {
+  const counts = totals.get(db)?.counts;
+  if (counts) counts[campusId] = (counts[campusId] ?? 0) + 1;
+}
+
 export function forgetWeeklyCounts({ db }: Context): void {
   totals.delete(db);
 }

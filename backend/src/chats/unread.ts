@@ -1,16 +1,22 @@
 import type { ReadMark } from '@student-social/contract/chats';
 import { and, eq, gt, lt, lte, ne, sql, sum } from 'drizzle-orm';
 import type { Context } from '../context.ts';
+import { preparedOnce } from '../db/prepared.ts';
 import { chatMembers, chats, messages } from '../db/schema/index.ts';
 import { notFound } from '../errors.ts';
 import { userRoom } from '../realtime/rooms.ts';
 import { isChatMember } from '../visibility.ts';
 
-export async function countUnreadMessages({ db }: Context, userId: string): Promise<number> {
-  const [row] = await db
+const unreadQuery = preparedOnce((db) =>
+  db
     .select({ unread: sum(chatMembers.unreadCount) })
     .from(chatMembers)
-    .where(eq(chatMembers.userId, userId));
+    .where(eq(chatMembers.userId, sql.placeholder('userId')))
+    .prepare('unread_messages'),
+);
+
+export async function countUnreadMessages({ db }: Context, userId: string): Promise<number> {
+  const [row] = await unreadQuery(db).execute({ userId });
   return Number(row?.unread ?? 0);
 }
 

@@ -31,6 +31,8 @@ export async function openPostgres(url: string, log: Logger): Promise<Connection
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
+    // Compiling a query takes far longer than any of ours runs.
+    onConnect: (client) => client.query('set jit = off'),
   });
   pool.on('error', (error) => log.warn({ err: error }, 'Lost an idle database connection'));
   reclaimDroppedConnections(pool);

@@ -32,7 +32,7 @@ export async function browseEvents(
       and(
         gt(events.endsAt, now),
         eventBrowsable(viewer.id),
-        inPlace(events.campusId, query),
+        await inPlace(db, events.campusId, query),
         category && eq(events.category, category),
         date ? runsOn(date) : undefined,
         mine ? organisesOrAnswered(viewer.id) : undefined,

@@ -1,7 +1,7 @@
 import type { NewPost, PostOrRemoved } from '@student-social/contract/posts';
 import { and, eq } from 'drizzle-orm';
 import { v7 as timeOrderedUuid } from 'uuid';
-import { forgetWeeklyCounts } from '../campuses/weekly-counts.ts';
+import { countNewPost, forgetWeeklyCounts } from '../campuses/weekly-counts.ts';
 import type { Context } from '../context.ts';
 import { createOnce } from '../db/create-once.ts';
 import { posts } from '../db/schema/index.ts';
@@ -49,7 +49,7 @@ export async function createPost(
   );
 
   if (created) {
-    forgetWeeklyCounts(ctx);
+    countNewPost(ctx, campusId);
     const blocked = await blockedIds(ctx.db, authorId);
     ctx.io.except(blocked.map(userRoom)).emit('post:new', { id, authorId, campusId });
   }

@@ -17,18 +17,16 @@ import { recordFinder } from './placeholders.ts';
 
 interface Source {
   table: SQLWrapper & { id: SQLWrapper; search: SQLWrapper };
-  ownerId: SQLWrapper;
   /** Neither hidden nor deleted. */
   whole: SQL;
   byIds(ctx: Context, viewer: Viewer, ids: string[]): Promise<{ id: string }[]>;
 }
 
 const SOURCES: Record<SavedType, Source> = {
-  post: { table: posts, ownerId: posts.authorId, whole: eq(posts.status, 'visible'), byIds: postsByIds },
-  event: { table: events, ownerId: events.organiserId, whole: eq(events.hidden, false), byIds: eventsByIds },
+  post: { table: posts, whole: eq(posts.status, 'visible'), byIds: postsByIds },
+  event: { table: events, whole: eq(events.hidden, false), byIds: eventsByIds },
   listing: {
     table: listings,
-    ownerId: listings.sellerId,
     whole: sql`not ${listings.hidden} and ${listings.status} <> 'deleted'`,
     byIds: listingsByIds,
   },
@@ -47,10 +45,11 @@ function askTarget(question: (source: Source) => SQL | undefined): SQL {
 function inSaved(viewer: Viewer, q: string | undefined): SQL | undefined {
   const searching = searchWords(q ?? '').length > 0;
   const kept = searching
-    ? askTarget(({ table, ownerId, whole }) =>
-        and(whole, matchesWords(table.search, q), canSeeStudent(viewer.id, ownerId)),
+    ? and(
+        canSeeStudent(viewer.id, savedItems.ownerId),
+        askTarget(({ table, whole }) => and(whole, matchesWords(table.search, q))),
       )
-    : sql`${askTarget(({ ownerId }) => notBlocked(viewer.id, ownerId))} is not false`;
+    : notBlocked(viewer.id, savedItems.ownerId);
   return and(eq(savedItems.userId, viewer.id), kept);
 }
 

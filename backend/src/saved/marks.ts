@@ -10,6 +10,7 @@ import type { Viewer } from '../sessions.ts';
 import { eventReadable, listingReadable, postReadable } from '../visibility.ts';
 
 interface Target {
+  ownerId: string;
   hidden: boolean;
   priceCents?: number;
 }
@@ -17,17 +18,17 @@ interface Target {
 const READABLE_TARGET: Record<SavedType, (db: Queryable, viewerId: string, id: string) => Promise<Target[]>> = {
   post: (db, viewerId, id) =>
     db
-      .select({ hidden: sql<boolean>`${eq(posts.status, 'hidden')}` })
+      .select({ ownerId: posts.authorId, hidden: sql<boolean>`${eq(posts.status, 'hidden')}` })
       .from(posts)
       .where(and(eq(posts.id, id), postReadable(viewerId))),
   event: (db, viewerId, id) =>
     db
-      .select({ hidden: events.hidden })
+      .select({ ownerId: events.organiserId, hidden: events.hidden })
       .from(events)
       .where(and(eq(events.id, id), eventReadable(viewerId))),
   listing: (db, viewerId, id) =>
     db
-      .select({ hidden: listings.hidden, priceCents: listings.priceCents })
+      .select({ ownerId: listings.sellerId, hidden: listings.hidden, priceCents: listings.priceCents })
       .from(listings)
       .where(and(eq(listings.id, id), listingReadable(viewerId))),
 };
@@ -48,7 +49,7 @@ export function toMark({ targetType, targetId, savedAt, priceCents }: typeof sav
 }
 
 export async function save({ db, clock }: Context, viewer: Viewer, target: SavedTarget): Promise<SavedMark> {
-  const { hidden, priceCents } = await findTarget(db, viewer, target);
+  const { ownerId, hidden, priceCents } = await findTarget(db, viewer, target);
   if (hidden && !viewer.isModerator) throw notFound(target.targetType);
 
   // Two saves in one millisecond must still keep their order.
@@ -56,7 +57,7 @@ export async function save({ db, clock }: Context, viewer: Viewer, target: Saved
     (select max(saved_at) + interval '1 millisecond' from ${savedItems} where user_id = ${viewer.id}))`;
   const [row] = await db
     .insert(savedItems)
-    .values({ ...target, userId: viewer.id, priceCents, savedAt })
+    .values({ ...target, userId: viewer.id, ownerId, priceCents, savedAt })
     // Changes nothing, but makes a repeat return the first save.
     .onConflictDoUpdate({ target: [savedItems.userId, savedItems.targetId], set: { userId: viewer.id } })
     .returning();
@@ -90,11 +91,11 @@ export async function restore(
   const savedAt = new Date(time);
   if (savedAt.getTime() < 0 || savedAt.getTime() > clock.now().getTime() + CLOCK_DRIFT_MS)
     throw invalidField('savedAt', 'Nothing was saved at this time');
-  await findTarget(db, viewer, target);
+  const { ownerId } = await findTarget(db, viewer, target);
 
   const priceCents = target.targetType === 'listing' && savedPriceNad !== null ? toCents(savedPriceNad) : null;
   await db
     .insert(savedItems)
-    .values({ ...target, userId: viewer.id, priceCents, savedAt })
+    .values({ ...target, userId: viewer.id, ownerId, priceCents, savedAt })
     .onConflictDoNothing();
 }

@@ -72,6 +72,7 @@ describe('order', () => {
       userId: me.id,
       targetType: 'post' as const,
       targetId: newId(),
+      ownerId: newId(),
       savedAt: new Date(Date.UTC(2026, 0, 1 + (index % 3))),
     }));
     await ctx.db.insert(savedItems).values(rows);

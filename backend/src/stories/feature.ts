@@ -1,5 +1,6 @@
 import type { Feature } from '../feature.ts';
-import { findStory, listStories, listStoryAuthors } from './read.ts';
+import { listStoryAuthors } from './authors.ts';
+import { findStory, listStories } from './read.ts';
 import { addStory, recordView, removeExpiredStories, removeStory } from './write.ts';
 
 export const storiesFeature: Feature = {

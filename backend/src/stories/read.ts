@@ -1,6 +1,6 @@
 import type { Page } from '@student-social/contract/common';
-import type { Story, StoryAuthor, StoryOrRemoved, StoryQuery, StoryRowQuery } from '@student-social/contract/stories';
-import { and, desc, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+import type { Story, StoryOrRemoved, StoryQuery } from '@student-social/contract/stories';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { inPlace } from '../campuses/places.ts';
 import type { Context } from '../context.ts';
 import type { Queryable } from '../db/database.ts';
@@ -49,56 +49,10 @@ export async function listStories({ db, clock }: Context, viewer: Viewer, query:
   const page = keyset('newest', stories.createdAt, stories.id, query);
   const byAuthor = query.authorId ? eq(stories.authorId, query.authorId) : undefined;
   const rows = await selectStories(db, viewer)
-    .where(and(storyBrowsable(viewer.id, clock.now()), byAuthor, inPlace(stories.campusId, query), page.where))
+    .where(
+      and(storyBrowsable(viewer.id, clock.now()), byAuthor, await inPlace(db, stories.campusId, query), page.where),
+    )
     .orderBy(...page.orderBy)
     .limit(page.limit);
   return toPage(rows, query.limit, ({ story }) => [story.createdAt, story.id], toStory);
-}
-
-/** The student's own stories lead the row under any filter. */
-export async function listStoryAuthors(
-  { db, clock }: Context,
-  viewer: Viewer,
-  query: StoryRowQuery,
-): Promise<Page<StoryAuthor>> {
-  const own = eq(stories.authorId, viewer.id);
-  const here = inPlace(stories.campusId, query);
-  const hasUnseen = sql<boolean>`bool_or(${storyViews.viewerId} is null)`;
-  const expiresAt = sql`max(${stories.expiresAt})`;
-  // A cursor holds one time, so "own, then unseen, then seen" is folded into it as whole years.
-  const rank = sql`${expiresAt} + interval '1 year' * case when ${own} then 2 when ${hasUnseen} then 1 else 0 end`;
-
-  const authors = db
-    .select({
-      authorId: stories.authorId,
-      hasUnseen: hasUnseen.as('has_unseen'),
-      expiresAt: expiresAt.mapWith(stories.expiresAt).as('last_expiry'),
-      rank: rank.mapWith(stories.expiresAt).as('rank'),
-    })
-    .from(stories)
-    .leftJoin(storyViews, viewedBy(viewer))
-    .where(and(storyBrowsable(viewer.id, clock.now()), here && or(own, here)))
-    .groupBy(stories.authorId)
-    .as('authors');
-  const page = keyset('newest', authors.rank, authors.authorId, query);
-  // Cut to a page before profiles are joined.
-  const onPage = db
-    .select()
-    .from(authors)
-    .where(page.where)
-    .orderBy(...page.orderBy)
-    .limit(page.limit)
-    .as('on_page');
-
-  const rows = await db
-    .select({ author: personColumns, hasUnseen: onPage.hasUnseen, expiresAt: onPage.expiresAt, rank: onPage.rank })
-    .from(onPage)
-    .innerJoin(profiles, eq(profiles.id, onPage.authorId))
-    .orderBy(desc(onPage.rank), desc(onPage.authorId));
-  return toPage(
-    rows,
-    query.limit,
-    (row) => [row.rank, row.author.id],
-    (row) => ({ ...toPerson(row.author), hasUnseen: row.hasUnseen, expiresAt: row.expiresAt.toISOString() }),
-  );
 }

@@ -33,7 +33,7 @@ export async function searchStudents(
   query: StudentQuery,
 ): Promise<Page<ListedStudent>> {
   const page = keyset('newest', profiles.createdAt, profiles.id, query);
-  const inScope = and(inPlace(profiles.campusId, query), canSeeStudent(viewer.id, profiles.id));
+  const inScope = and(await inPlace(db, profiles.campusId, query), canSeeStudent(viewer.id, profiles.id));
   const handle = (query.q ?? '').replace(/^@/, '').toLowerCase();
 
   const [exact, others] = await Promise.all([

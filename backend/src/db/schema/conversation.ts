@@ -18,7 +18,11 @@ const onPost = () => ({
 export const reactions = pgTable(
   'reactions',
   { ...onPost(), userId: userRef(), type: text({ enum: REACTION_TYPES }).notNull() },
-  (t) => [primaryKey({ columns: [t.postId, t.userId] }), index('reactions_user').on(t.userId)],
+  (t) => [
+    primaryKey({ columns: [t.postId, t.userId] }),
+    index('reactions_newest').on(t.postId, t.createdAt, t.userId),
+    index('reactions_user').on(t.userId),
+  ],
 );
 
 export const comments = pgTable(

@@ -32,7 +32,9 @@ export const events = pgTable(
     createdAt: instant().notNull(),
   },
   (t) => [
-    index('events_soonest').on(t.startsAt, t.id),
+    // With the end in them, events that are over are passed without being read.
+    index('events_soonest').on(t.startsAt, t.id, t.endsAt),
+    index('events_campus').on(t.campusId, t.startsAt, t.id, t.endsAt),
     index('events_ending').on(t.endsAt),
     uniqueIndex('events_client').on(t.organiserId, t.clientId),
   ],

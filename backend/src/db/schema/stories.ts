@@ -20,7 +20,8 @@ export const stories = pgTable(
     expiresAt: instant().notNull(),
   },
   (t) => [
-    index('stories_expiry').on(t.expiresAt),
+    index('stories_expiry').on(t.expiresAt, t.authorId),
+    index('stories_author').on(t.authorId, t.expiresAt),
     index('stories_newest').on(t.createdAt, t.id),
     uniqueIndex('stories_client').on(t.authorId, t.clientId),
   ],
