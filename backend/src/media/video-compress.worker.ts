@@ -77,6 +77,8 @@ async function compress({ source, target, width, height }: CompressTask): Promis
     audio: { codec: 'aac', numberOfChannels: 2, sampleRate: 48_000, quality: new Quality({ bitrate: BITRATE.audio }) },
   });
   if (!conversion.utilizedTracks.includes(track)) throw new Error('The picture cannot be decoded');
+  const sound = await input.getPrimaryAudioTrack();
+  if (sound && !conversion.utilizedTracks.includes(sound)) throw new Error('The sound cannot be decoded');
   await conversion.execute();
 }
 

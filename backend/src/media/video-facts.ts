@@ -6,6 +6,8 @@ export interface VideoFacts extends Size {
   seconds: number;
   /** Null for one that we cannot decode. */
   codec: string | null;
+  /** It has sound, in a format that we cannot decode. */
+  soundUnreadable: boolean;
 }
 
 /** Self-contained formats only: a playlist could name other files or addresses. */
@@ -16,12 +18,14 @@ export function openVideo(file: string): Input {
 /** Null when the file has no picture. Throws when it is damaged. */
 export async function factsOf(input: Input): Promise<VideoFacts | null> {
   const track = await input.getPrimaryVideoTrack();
-  if (!track && (await input.getPrimaryAudioTrack())) return null;
+  const sound = await input.getPrimaryAudioTrack();
+  if (!track && sound) return null;
   if (!track || !(await new EncodedPacketSink(track).getPacket(Infinity))) throw new Error('The video is cut short');
   return {
     width: await track.getDisplayWidth(),
     height: await track.getDisplayHeight(),
     seconds: (await track.computeDuration()) - Math.max(0, await track.getFirstTimestamp()),
     codec: await track.getCodec(),
+    soundUnreadable: sound !== null && (await sound.getCodec()) === null,
   };
 }

@@ -94,6 +94,13 @@ describe('a video', () => {
     expect([status, body.error?.message]).toEqual([422, expect.stringMatching(/video is damaged/)]);
   });
 
+  test('with sound that cannot be decoded is refused, and not made silent', async () => {
+    const filmed = await sampleVideo({ sound: true });
+    const relabelled = Buffer.from(filmed.toString('latin1').replace('mp4a', 'samr'), 'latin1');
+    const { status, body } = await upload(student, 'post', relabelled);
+    expect([status, body.error?.message]).toEqual([422, expect.stringMatching(/sound is in a format/)]);
+  });
+
   test('whose frames are noise fails with its cause', async () => {
     const { body } = await upload(student, 'post', Buffer.from(clip).fill(0xab, clip.indexOf('mdat') + 4));
     expect(await waitForUpload(student, body.uploadId!)).toEqual({

@@ -21,7 +21,7 @@ const PROBE_SECONDS = 30;
 const probeLane = pLimit(2);
 
 /** Never enlarged, and even on both sides, as H.264 needs. */
-export function compressedSize({ width, height }: Size): Size {
+function compressedSize({ width, height }: Size): Size {
   const scale = Math.min(1, VIDEO_LIMITS.shortEdge / Math.min(width, height), MAX_LONG_EDGE / Math.max(width, height));
   const even = (side: number): number => Math.max(2, 2 * Math.floor(Math.round(side * scale) / 2));
   return { width: even(width), height: even(height) };
@@ -34,6 +34,10 @@ async function checkVideo(file: string, purpose: VideoPurpose): Promise<VideoFac
   if (!facts) throw badFile('This file has sound but no picture. Choose a video or a photo');
   if (!facts.codec)
     throw badFile("This video is in a format that we can't read. Save it as an H.264 MP4 and try again");
+  if (facts.soundUnreadable)
+    throw badFile(
+      "This video's sound is in a format that we can't read. Save it as an MP4 with AAC sound and try again",
+    );
   if (!(facts.seconds > 0 && facts.width > 0 && facts.height > 0)) throw damaged('video');
   if (facts.width * facts.height > MAX_SOURCE_PIXELS) throw tooLarge('A video can be at most 4K (4096 by 2304)');
   const tooLong = videoLengthProblem(purpose, facts.seconds);
