@@ -3,10 +3,10 @@ import type { CampusEvent, EventFields, EventOrRemoved } from '@student-social/c
 import { emptyEvent, eventForm, eventValues, type EventOutput, type EventValues } from '@/lib/event-form';
 import { noteEventSaved } from '@/services/event-cache';
 import { callApi } from '@/services/http';
-import { forgetFormDraft, type FormDraft } from '@/stores/form-drafts';
+import { forgetFormDraft } from '@/stores/form-drafts';
 import { showToast } from '@/stores/overlays';
 import { useAttachments, type Attachments } from './use-attachments';
-import { useDraftForm, type DraftForm } from './use-draft-form';
+import { onlyEdited, useDraftForm, type Attempt, type DraftForm } from './use-draft-form';
 import { useGo, useGoBack } from './use-go';
 import { useMe } from './use-me';
 
@@ -16,11 +16,11 @@ interface EventFormState {
   discard(): void;
 }
 
-function edit(id: string, body: EventFields): Promise<EventOrRemoved> {
+function edit(id: string, body: Partial<EventFields>): Promise<EventOrRemoved> {
   return callApi('PATCH /events/:id', { params: { id }, body });
 }
 
-async function create(body: EventFields, { clientId, sent }: Omit<FormDraft, 'values'>): Promise<EventOrRemoved> {
+async function create(body: EventFields, { clientId, sent }: Attempt<EventValues>): Promise<EventOrRemoved> {
   const event = await callApi('POST /events', { body: { ...body, clientId } });
   // If an earlier try got through, this is its record, without what was changed since.
   return sent && event.status === 'scheduled' ? edit(event.id, body) : event;
@@ -41,7 +41,8 @@ export function useEventForm(editing: CampusEvent | undefined): EventFormState {
       const paths = await uploads.upload(cover);
       if (!paths) return false;
       const body = { ...details, coverPath: paths[0] ?? null };
-      const event = await (editing ? edit(editing.id, body) : create(body, attempt));
+      const edited = attempt.edited.map((name) => (name === 'cover' ? 'coverPath' : name));
+      const event = await (editing ? edit(editing.id, onlyEdited(body, edited)) : create(body, attempt));
       uploads.discard(cover);
       noteEventSaved(event);
       showToast(editing ? 'Event saved' : 'Your event is up');

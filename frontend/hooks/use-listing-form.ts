@@ -5,10 +5,10 @@ import { messageOf } from '@/lib/api-error';
 import { EMPTY_LISTING, listingForm, listingValues, type ListingOutput, type ListingValues } from '@/lib/listing-form';
 import { callApi } from '@/services/http';
 import { noteListingSaved } from '@/services/listing-cache';
-import { forgetFormDraft, type FormDraft } from '@/stores/form-drafts';
+import { forgetFormDraft } from '@/stores/form-drafts';
 import { showToast } from '@/stores/overlays';
 import { useAttachments, type Attachments } from './use-attachments';
-import { useDraftForm, type DraftForm } from './use-draft-form';
+import { onlyEdited, useDraftForm, type Attempt, type DraftForm } from './use-draft-form';
 import { useGo, useGoBack } from './use-go';
 
 export interface ListingSource {
@@ -23,14 +23,14 @@ interface ListingFormState {
   discard(): void;
 }
 
-function edit(id: string, body: ListingFields): Promise<ListingOrRemoved> {
+function edit(id: string, body: Partial<ListingFields>): Promise<ListingOrRemoved> {
   return callApi('PATCH /listings/:id', { params: { id }, body });
 }
 
-async function create(body: ListingFields, { clientId, sent }: Omit<FormDraft, 'values'>): Promise<ListingOrRemoved> {
+async function create(body: ListingFields, { clientId, sent }: Attempt<ListingValues>): Promise<ListingOrRemoved> {
   const listing = await callApi('POST /listings', { body: { ...body, clientId } });
   // If an earlier try got through, this is its record, without what was changed since.
-  return sent && listing.status === 'active' ? edit(listing.id, body) : listing;
+  return sent && ['active', 'reserved'].includes(listing.status) ? edit(listing.id, body) : listing;
 }
 
 function initialValues({ editing, sellingAgain }: ListingSource): ListingValues {
@@ -52,7 +52,7 @@ export function useListingForm({ editing, sellingAgain }: ListingSource): Listin
       const paths = await uploads.upload(photos);
       if (!paths) return false;
       const body = { ...details, photos: paths };
-      const listing = await (editing ? edit(editing.id, body) : create(body, attempt));
+      const listing = await (editing ? edit(editing.id, onlyEdited(body, attempt.edited)) : create(body, attempt));
       uploads.discard(photos);
       noteListingSaved(listing);
       showToast(editing ? 'Listing saved' : 'Your listing is up');

@@ -1,7 +1,8 @@
 import { createAccountStore } from './account-store';
 
-export interface FormDraft<Values = unknown> {
-  values: Values;
+export interface FormDraft {
+  /** Only the fields that the student changed. */
+  values: Record<string, unknown>;
   clientId: string;
   /** It was sent before, so the server may already hold an older version under `clientId`. */
   sent: boolean;
@@ -20,6 +21,6 @@ export function forgetFormDraft(key: string): void {
   useFormDraftStore.setState(({ drafts: { [key]: _forgotten, ...drafts } }) => ({ drafts }));
 }
 
-export function readFormDraft<Values>(key: string): FormDraft<Values> | undefined {
-  return useFormDraftStore.getState().drafts[key] as FormDraft<Values> | undefined;
+export function readFormDraft(key: string): FormDraft | undefined {
+  return useFormDraftStore.getState().drafts[key];
 }
