@@ -1,21 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Post } from '@student-social/contract/posts';
-import sharp from 'sharp';
+import { sampleImage } from '../backend/testing/media.ts';
 import { insertPost } from '../backend/testing/rows.ts';
-import { button, expect, shown, test, textOn } from './support/fixtures.ts';
+import { button, expect, postCards, test, textOn } from './support/fixtures.ts';
+import { chooseFiles } from './support/media.ts';
 
 const input = (page: Page): Locator => page.getByRole('textbox', { name: 'Post text' });
-const cards = (page: Page): Locator => shown(page.getByTestId('post-card'));
 
 async function addPhotos(page: Page, count: number): Promise<void> {
-  const buffer = await sharp({ create: { width: 800, height: 600, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photos or a video').click();
-  await (
-    await chooser
-  ).setFiles(Array.from({ length: count }, (_, number) => ({ name: `${number}.jpg`, mimeType: 'image/jpeg', buffer })));
+  await chooseFiles(button(page, 'Add photos or a video'), ...Array<Buffer>(count).fill(await sampleImage()));
 }
 
 test('acceptance check 2: 2,500 characters are blocked, with a message about the limit', async ({ server, open }) => {
@@ -41,7 +34,7 @@ test('acceptance check 2: 2,500 characters are blocked, with a message about the
   await input(page).fill('😀'.repeat(2000));
   await expect(textOn(page, '2,000 / 2,000')).toBeVisible();
   await button(page, 'Post').click();
-  await expect(cards(page)).toContainText('😀😀😀');
+  await expect(postCards(page)).toContainText('😀😀😀');
   expect(await student.all('/posts')).toMatchObject([{ text: '😀'.repeat(2000) }]);
 });
 
@@ -63,6 +56,19 @@ test('a draft with photos survives leaving, a restart and failures, and makes on
   await expect(input(page)).toHaveValue('Sunset at the hostel');
   await expect(previews).toHaveCount(3);
 
+  await test.step('Cancel stops the upload, posts nothing and keeps the draft', async () => {
+    await page.route('**/media?purpose=post', () => {}, { times: 1 });
+    const [upload] = await Promise.all([page.waitForRequest('**/media?purpose=post'), button(page, 'Post').click()]);
+    await Promise.all([
+      page.waitForEvent('requestfailed', (request) => request === upload),
+      button(page, 'Cancel upload').click(),
+    ]);
+    await expect(input(page)).toBeEditable();
+    await expect(page.getByRole('alert')).toHaveCount(0);
+    await expect(previews).toHaveCount(3);
+    expect(await student.all('/posts')).toEqual([]);
+  });
+
   await page.context().setOffline(true);
   await expect(textOn(page, 'Photos and videos need a connection')).toBeVisible();
   await expect(button(page, 'Add photos or a video')).toBeDisabled();
@@ -83,7 +89,7 @@ test('a draft with photos survives leaving, a restart and failures, and makes on
   await page.unrouteAll();
   await button(page, 'Retry').evaluate((element: HTMLElement) => [element.click(), element.click()]);
 
-  await expect(cards(page)).toHaveText([/Sunset at the hostel/]);
+  await expect(postCards(page)).toHaveText([/Sunset at the hostel/]);
   await expect(button(page, 'New posts')).toBeHidden();
   expect((await student.all<Post>('/posts')).map(({ media }) => media.length)).toEqual([3]);
   await button(page, 'New post').click();

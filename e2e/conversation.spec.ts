@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { insertBlock, insertPost } from '../backend/testing/rows.ts';
 import { button, expect, shown, test, textOn } from './support/fixtures.ts';
+import { blockFromMenu, sendReport } from './support/safety.ts';
 
 const tally = (page: Page): Locator => shown(page.getByTestId('post-tally'));
 const commentTexts = (page: Page): Locator => shown(page.getByTestId('comment-text'));
@@ -122,6 +123,16 @@ test('three students on three campuses find and answer each other live', async (
     await button(inRundu, 'Delete').click();
     await expect(commentTexts(inTheSouth)).toHaveText(['Good luck!', 'Let us swap notes']);
   });
+
+  await test.step('a comment can be reported, and blocking its author takes it away', async () => {
+    const options = button(shown(atNust.getByTestId('comment')).filter({ hasText: 'Good luck!' }), 'Comment options');
+    await button(atNust, 'Close').click();
+    await options.click();
+    await sendReport(atNust, 'comment');
+    await options.click();
+    await blockFromMenu(atNust);
+    await expect(commentTexts(atNust)).toHaveText(['Let us swap notes']);
+  });
 });
 
 test('a comment survives a refusal and a lost answer, and lands at the end of a long thread', async ({
@@ -147,6 +158,18 @@ test('a comment survives a refusal and a lost answer, and lands at the end of a 
   await expect(textOn(page, 'Comment 45')).toBeInViewport();
   await expect(commentTexts(page).filter({ hasText: 'Last word' })).toBeInViewport();
   expect(await author.all(`/posts/${id}/comments`)).toHaveLength(46);
+
+  await test.step('one that is still on its way when the app closes is sent at the next start', async () => {
+    await page.route('**/comments', () => {}, { times: 1 });
+    await comment(page, 'Sent on a dying link');
+    await expect(textOn(page, 'Sending…')).toBeVisible();
+    const restarted = await page.context().newPage();
+    await page.close();
+    await restarted.goto('/');
+    await expect
+      .poll(async () => (await author.all(`/posts/${id}/comments`)).slice(45))
+      .toMatchObject([{ text: 'Last word' }, { text: 'Sent on a dying link' }]);
+  });
 });
 
 test('Post detail opens offline from the cached copy, but not once the server refuses it', async ({ server, open }) => {

@@ -1,10 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 import { sampleImage } from '../backend/testing/media.ts';
 import { insertEvent } from '../backend/testing/rows.ts';
-import { button, expect, shown, test, textOn } from './support/fixtures.ts';
+import { messageBox } from './support/chats.ts';
+import { button, expect, field, shown, test, textOn } from './support/fixtures.ts';
 import { chooseFiles } from './support/media.ts';
+import { sendReport } from './support/safety.ts';
 
-const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name, exact: true });
 const cards = (page: Page): Locator => shown(page.getByTestId('event-card'));
 
 test('acceptance check 6: an end before the start is refused, and the mended event is published and edited', async ({
@@ -43,10 +44,21 @@ test('acceptance check 6: an end before the start is refused, and the mended eve
   await expect(button(page, 'Open the cover')).toBeVisible();
   expect(await organiser.all('/events')).toMatchObject([{ startsAt: '2099-03-05T16:00:00.000Z', capacity: 1200 }]);
 
-  await button(page, 'Edit event').click();
-  await field(page, 'Venue').fill('Auditorium 1');
-  await button(page, 'Save event').click();
-  await expect(button(page, 'Edit event')).toBeVisible();
+  await button(page, 'Open the cover').click();
+  await expect(page.getByRole('img', { name: 'Photo 1 of 1' })).toBeVisible();
+  await button(page, 'Close').click();
+
+  await test.step('an edit undoes nothing that was changed on another device', async () => {
+    const [{ id }] = await organiser.all('/events');
+    await organiser.patch(`/events/${id}`, { capacity: 300 });
+    await button(page, 'Edit event').click();
+    await expect(field(page, 'Capacity')).toHaveValue('300');
+    await field(page, 'Venue').fill('Auditorium 1');
+    await organiser.patch(`/events/${id}`, { capacity: 200, coverPath: null });
+    await button(page, 'Save event').click();
+    await expect(button(page, 'Edit event')).toBeVisible();
+    expect(await organiser.all('/events')).toMatchObject([{ venue: 'Auditorium 1', capacity: 200, cover: null }]);
+  });
   await button(page, 'Back').click();
   await expect(cards(page)).toHaveText([/Sample hackathon.*Auditorium 1/]);
 
@@ -85,6 +97,17 @@ test('acceptance check 7: with 2 of 2 going, a third student finds Going disable
   await expect(button(page, 'Going')).toBeDisabled();
   await button(page, 'Interested').click();
   await expect(button(page, 'Interested')).toHaveAttribute('aria-pressed', 'true');
+
+  await test.step('the event can be saved and reported, and its organiser messaged', async () => {
+    await button(page, 'Save').click();
+    await expect.poll(() => third.all('/me/saved')).toMatchObject([{ targetId: id }]);
+    await sendReport(page, 'event');
+    await button(page, 'Message organiser').click();
+    await expect(messageBox(page)).toBeVisible();
+    expect(await third.all('/chats')).toMatchObject([{ other: { id: organiser.id }, listingId: null }]);
+    await button(page, 'Back').click();
+    await expect(button(page, 'Unsave')).toBeVisible();
+  });
   await button(page, 'Back').click();
   await button(page, 'Mine').click();
   await expect(cards(page)).toHaveText([/Sample study group.*Full.*2 of 2 going · 1 interested/]);

@@ -3,10 +3,10 @@ import { listings } from '../backend/src/db/schema/index.ts';
 import { sampleImage, uploadImage } from '../backend/testing/media.ts';
 import { insertListing } from '../backend/testing/rows.ts';
 import type { Listing } from '../contract/src/listings.ts';
-import { button, expect, shown, test, textOn } from './support/fixtures.ts';
+import { button, expect, field, shown, test, textOn } from './support/fixtures.ts';
 import { chooseFiles } from './support/media.ts';
+import { sendReport } from './support/safety.ts';
 
-const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name, exact: true });
 const tiles = (page: Page): Locator => shown(page.getByTestId('listing-tile'));
 
 test('a room is listed through refusals and a reload, then found, filtered and edited', async ({ server, open }) => {
@@ -91,12 +91,26 @@ test('a room is listed through refusals and a reload, then found, filtered and e
     await expect(button(browsing, 'Message seller')).toBeVisible();
   });
 
+  await test.step('the buyer opens a photo, saves the listing and reports it', async () => {
+    await browsing.context().setOffline(false);
+    await button(browsing, 'Open photo 1 of 6').click();
+    await button(browsing, 'Next photo').click();
+    await expect(browsing.getByRole('img', { name: 'Photo 2 of 6' })).toBeVisible();
+    await button(browsing, 'Close').click();
+    await button(browsing, 'Save').click();
+    await expect.poll(() => buyer.all('/me/saved')).toMatchObject([{ title: 'Sunny room near campus' }]);
+    await sendReport(browsing, 'listing');
+  });
+
   await test.step("the seller's edit and reservation reach the grid", async () => {
     await button(page, 'Edit').click();
     await expect(field(page, 'Price')).toHaveValue('2,500.50');
     await field(page, 'Price').fill('2200');
     await button(page, 'Remove photo 6').click();
+    const [{ id }] = await seller.all<Listing>('/listings?category=rooms');
+    await seller.patch(`/listings/${id}`, { description: 'Changed on another phone' });
     await button(page, 'Save listing').click();
+    await expect(textOn(page, 'Changed on another phone')).toBeVisible();
     await expect(button(page, /^Show photo/)).toHaveCount(5);
     await button(page, 'Mark reserved').click();
     await expect(button(page, 'Make active')).toBeVisible();

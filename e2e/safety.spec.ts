@@ -2,16 +2,10 @@ import type { Page } from '@playwright/test';
 import { uploadImage } from '../backend/testing/media.ts';
 import { insertEvent, insertListing, insertPost } from '../backend/testing/rows.ts';
 import { messageBox, sendMessage } from './support/chats.ts';
-import { button, expect, shown, test, textOn } from './support/fixtures.ts';
+import { button, expect, postCards, shown, test, textOn } from './support/fixtures.ts';
+import { blockFromMenu } from './support/safety.ts';
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
-const cardWith = (page: Page, text: string) => shown(page.getByTestId('post-card')).filter({ hasText: text });
-
-async function blockFromMenu(page: Page) {
-  await page.getByRole('dialog').getByRole('button', { name: 'Block' }).click();
-  await button(page.getByRole('dialog', { name: /^Block / }), 'Block').click();
-  await expect(textOn(page, /is blocked$/)).toBeVisible();
-}
 
 test("acceptance check 10: a blocked student sees none of the blocker's posts, and can't message them", async ({
   server,
@@ -22,7 +16,7 @@ test("acceptance check 10: a blocked student sees none of the blocker's posts, a
   const opened = await insertPost(server.ctx, a, { text: 'Also by A' });
   const chat = (await b.post('/chats', { userId: a.id })).body;
   const feed = await open(b);
-  await expect(cardWith(feed, 'Written by A')).toBeVisible();
+  await expect(postCards(feed, 'Written by A')).toBeVisible();
   const thread = await open(b, `/chats/${chat.id}`);
   await expect(messageBox(thread)).toBeVisible();
 
@@ -34,7 +28,7 @@ test("acceptance check 10: a blocked student sees none of the blocker's posts, a
   await expect(textOn(thread, "You can't message this user").first()).toBeVisible();
 
   // B still has A's posts cached.
-  await button(cardWith(feed, opened.text), 'Comment').click();
+  await button(postCards(feed, opened.text), 'Comment').click();
   await expect(textOn(feed, "This post isn't available")).toBeVisible();
   await expect(textOn(feed, opened.text)).toHaveCount(0);
   await feed.goBack();
@@ -68,7 +62,7 @@ test("a block clears every one of the blocker's lists at once, and Unblock bring
       if (!present) await expect(textOn(page, 'Bravo').filter({ hasNotText: 'blocked' })).toHaveCount(0);
     };
     await check('Bravo post', 'My own post');
-    await button(cardWith(page, 'My own post'), 'Comment').click();
+    await button(postCards(page, 'My own post'), 'Comment').click();
     await check('Bravo comment', 'My own post');
     await button(page, 'Back').click();
     await tab(page, 'Events').click();
@@ -82,7 +76,7 @@ test("a block clears every one of the blocker's lists at once, and Unblock bring
   }
 
   await visitEverywhere(true);
-  await button(cardWith(page, 'Bravo post'), 'Post options').click();
+  await button(postCards(page, 'Bravo post'), 'Post options').click();
   await blockFromMenu(page);
   await visitEverywhere(false);
 
@@ -125,7 +119,7 @@ test('acceptance check 11: a post that a moderator hides reads "Content removed"
   await button(staff, 'Undo').click();
   await expect(textOn(staff, 'Undone by Sample Moderator')).toBeVisible();
   await page.reload();
-  await expect(cardWith(page, 'Send money now')).toBeVisible();
+  await expect(postCards(page, 'Send money now')).toBeVisible();
 
   await page.goto('/reports');
   await expect(tab(page, 'Home')).toBeVisible();

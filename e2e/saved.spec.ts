@@ -2,10 +2,8 @@ import type { Page } from '@playwright/test';
 import { eq } from 'drizzle-orm';
 import { events, listings, posts } from '../backend/src/db/schema/index.ts';
 import { insertEvent, insertListing, insertPost } from '../backend/testing/rows.ts';
-import { button, expect, shown, test, textOn } from './support/fixtures.ts';
+import { button, expect, postCards, shown, test, textOn } from './support/fixtures.ts';
 import { listingRow, tab } from './support/profile.ts';
-
-const postCard = (page: Page, text: string) => shown(page.getByTestId('post-card')).filter({ hasText: text });
 
 /** The matching texts from top to bottom. A recycling list keeps its cells in any order. */
 function inOrder(page: Page, texts: RegExp): Promise<(string | null)[]> {
@@ -67,7 +65,7 @@ test('what was saved from the feed opens offline, where a change rolls back', as
   await me.put(`/me/saved/listing/${(await insertListing(server.ctx, other, { title: 'Laptop bag' })).id}`);
   await insertPost(server.ctx, other, { text: 'Exam timetable' });
   const page = await open(me);
-  const card = postCard(page, 'Exam timetable');
+  const card = postCards(page, 'Exam timetable');
   await button(card, 'Save').click();
   await expect(button(card, 'Unsave')).toBeVisible();
   await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain('Laptop bag');

@@ -1,11 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import { insertPost } from '../backend/testing/rows.ts';
-import { button, expect, shown, test, textOn } from './support/fixtures.ts';
+import { button, expect, postCards, shown, test, textOn } from './support/fixtures.ts';
 import { scrollListBy, scrollListUntil } from './support/scrolling.ts';
 
 const lines = (count: number, label = 'Line') =>
   Array.from({ length: count }, (_, index) => `${label} ${index + 1}`).join('\n');
-const cardWith = (page: Page, text: string | RegExp) => shown(page.getByTestId('post-card')).filter({ hasText: text });
 const drawnLines = (card: Locator) =>
   card
     .getByTestId('post-text')
@@ -24,7 +23,7 @@ test('acceptance check 3: a 12-line post shows 5 lines and "See more", which sho
   const student = await server.student();
   await insertPosts(server, student, [lines(12), 'The post below']);
   const page = await open(student);
-  const card = cardWith(page, 'Line 1');
+  const card = postCards(page, 'Line 1');
   const more = button(card, 'See more');
   await expect(more).toHaveAttribute('aria-expanded', 'false');
   expect(await drawnLines(card)).toBe(5);
@@ -38,7 +37,7 @@ test('acceptance check 3: a 12-line post shows 5 lines and "See more", which sho
   expect(await drawnLines(card)).toBe(12);
   expect(await topOf(card.getByTestId('post-text'))).toBe(top);
   const box = (await card.boundingBox())!;
-  expect(await topOf(cardWith(page, 'The post below'))).toBeGreaterThan(box.y + box.height);
+  expect(await topOf(postCards(page, 'The post below'))).toBeGreaterThan(box.y + box.height);
   await expect(page).toHaveURL('/');
 
   await expect(button(card, 'See less')).toBeFocused();
@@ -64,7 +63,7 @@ test('the control follows the lines drawn, through a resize and at 200% text', a
   ] as const;
   for (const [text] of cases) await student.post('/posts', { text });
   const page = await open(student, '/', { viewport: { width: 390, height: 3000 } });
-  const cardOf = (text: string) => cardWith(page, text.trim().slice(0, 30));
+  const cardOf = (text: string) => postCards(page, text.trim().slice(0, 30));
 
   for (const [text, folded] of cases) {
     await expect(cardOf(text)).toHaveCount(1);
@@ -98,7 +97,7 @@ test('expansion stays with its post, and leaks to no other', async ({ server, op
     Array.from({ length: 40 }, (_, index) => lines(9, `Post ${index + 1} line`)),
   );
   const page = await open(student);
-  const first = cardWith(page, 'Post 1 line');
+  const first = postCards(page, 'Post 1 line');
   await button(first, 'See more').click();
 
   await button(first, 'Choose a reaction').click();
@@ -106,7 +105,7 @@ test('expansion stays with its post, and leaks to no other', async ({ server, op
   await expect(first.getByRole('button', { name: /1 love/i })).toBeVisible();
   await expect(button(first, 'See less')).toBeVisible();
 
-  await scrollListUntil(page, cardWith(page, 'Post 40 line'), async () => {
+  await scrollListUntil(page, postCards(page, 'Post 40 line'), async () => {
     await expect(
       shown(page.getByTestId('post-card')).filter({ has: button(page, 'See less'), hasNotText: 'Post 1 line' }),
     ).toHaveCount(0);
@@ -135,7 +134,7 @@ for (const path of ['/', '/profile']) {
       ...Array.from({ length: 15 }, (_, index) => `Later post ${index}`),
     ]);
     const page = await open(student, path);
-    const card = cardWith(page, 'Line 1');
+    const card = postCards(page, 'Line 1');
     await button(card, 'See more').click();
     await button(card, 'See less').scrollIntoViewIfNeeded();
     expect(await topOf(card)).toBeLessThan(-1000);
@@ -158,7 +157,7 @@ test('links and handles work across the fold, and markup stays text', async ({ s
   const text = `<b>Ask</b> @Tjipo\n\njavascript:alert(1)\nfour\n${cutLink}\nhttps://example.com/hidden`;
   await insertPosts(server, student, [text]);
   const page = await open(student, '/', { permissions: ['clipboard-read', 'clipboard-write'] });
-  const card = cardWith(page, '<b>Ask</b>');
+  const card = postCards(page, '<b>Ask</b>');
   await expect(card.getByTestId('post-text').getByRole('link')).toHaveText([
     '@Tjipo',
     cutLink,

@@ -2,21 +2,12 @@ import type { Locator, Page } from '@playwright/test';
 import { sampleImage, sampleVideo, uploadImage } from '../backend/testing/media.ts';
 import type { TestStudent } from '../backend/testing/server.ts';
 import { button, expect, test, textOn } from './support/fixtures.ts';
+import { chooseFiles, videoFile } from './support/media.ts';
+import { blockFromMenu, sendReport } from './support/safety.ts';
 
 const DAY = 24 * 3_600_000;
 const bar = (page: Page, name: string): Locator => page.getByRole('progressbar', { name });
-
-async function choose(page: Page, file: { name: string; mimeType: string; buffer: Buffer }): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose a photo or video').click(),
-  ]);
-  await chooser.setFiles(file);
-}
-
-async function video(seconds: number) {
-  return { name: 'story.mp4', mimeType: 'video/mp4', buffer: await sampleVideo({ seconds }) };
-}
+const chooser = (page: Page): Locator => button(page, 'Choose a photo or video');
 
 async function share(author: TestStudent): Promise<void> {
   await author.post('/stories', { media: (await uploadImage(author, 'story')).path });
@@ -26,10 +17,10 @@ test('acceptance check 5: a 25 s video story leaves the row after 24 h', async (
   const [author, viewer] = [await server.student({ displayName: 'Selma Iipinge' }), await server.student()];
   const authorPage = await open(author);
   await button(authorPage, 'Add story').click();
-  await choose(authorPage, await video(31));
+  await chooseFiles(chooser(authorPage), videoFile(await sampleVideo({ seconds: 31 })));
   await expect(textOn(authorPage, /31.*30|30.*31/)).toBeVisible();
   await authorPage.reload();
-  await choose(authorPage, await video(25));
+  await chooseFiles(chooser(authorPage), videoFile(await sampleVideo({ seconds: 25 })));
   await button(authorPage, 'Share story').click();
   await expect(button(authorPage, 'Your story')).toBeVisible({ timeout: 90_000 });
 
@@ -81,13 +72,33 @@ test('stories play in turn, skip on a tap and pause while held', async ({ server
   await button(page, 'Next story').click();
   await expect(page).toHaveURL(`/stories/${second.id}`);
   await expect(button(page, "Tangeni's story")).toBeVisible();
+
+  await test.step('Refresh reads the row again once there is a new story, which can be reported and blocked', async () => {
+    await share(await server.student({ displayName: 'Maria' }));
+    await expect(async () => {
+      await button(page, 'Refresh').click();
+      await expect(button(page, "Maria's story, new")).toBeVisible({ timeout: 1000 });
+    }).toPass();
+
+    // A photo that never loads holds the viewer still.
+    await page.route('**/media/**', () => {});
+    await button(page, "Maria's story, new").click();
+    await button(page, 'Story options').click();
+    await sendReport(page, 'story');
+    await button(page, 'Story options').click();
+    await blockFromMenu(page);
+    await expect(textOn(page, /^(Selma|Tangeni)$/)).toHaveCount(1);
+    await button(page, 'Close').click();
+    await expect(button(page, "Selma's story")).toBeVisible();
+    await expect(button(page, /^Maria's story/)).toHaveCount(0);
+  });
 });
 
 test('an author keeps a story that failed to send, sees its views and deletes it', async ({ server, open }) => {
   const [author, viewer] = [await server.student(), await server.student()];
   const page = await open(author);
   await button(page, 'Add story').click();
-  await choose(page, { name: 'story.jpg', mimeType: 'image/jpeg', buffer: await sampleImage() });
+  await chooseFiles(chooser(page), await sampleImage());
   await page.route(
     '**/stories',
     (route) => route.fulfill({ status: 503, json: { error: { code: 'unavailable', message: 'Try again soon' } } }),

@@ -1,5 +1,7 @@
 import type { MediaRef, Person } from '@student-social/contract/common';
 import { API_PREFIX } from '@student-social/contract/session';
+import { inArray } from 'drizzle-orm';
+import type { Queryable } from './db/database.ts';
 import { profiles } from './db/schema/index.ts';
 
 /** Select these from a join on `profiles`, and pass the row to `toPerson`. */
@@ -19,4 +21,12 @@ export function avatarUrl(avatar: MediaRef | null): string | null {
 
 export function toPerson({ id, handle, displayName, campusId, avatar }: PersonRow): Person {
   return { id, handle, displayName, campusId, avatarUrl: avatarUrl(avatar) };
+}
+
+/** Looks up students whom the caller may show: it ignores blocks and suspensions. An erased account gives null. */
+export async function peopleById(db: Queryable, ids: (string | null)[]): Promise<(id: string | null) => Person | null> {
+  const wanted = ids.filter((id) => id !== null);
+  const rows = await db.select(personColumns).from(profiles).where(inArray(profiles.id, wanted));
+  const people = new Map<string | null, Person>(rows.map((row) => [row.id, toPerson(row)]));
+  return (id) => people.get(id) ?? null;
 }

@@ -15,6 +15,8 @@ export interface ServerEvents {
   'badges:changed': (badge: keyof Badges) => void;
   /** Someone posted whom this student may see. */
   'post:new': (signal: { id: string; authorId: string; campusId: string }) => void;
+  /** Someone shared a story whom this student may see. */
+  'story:new': () => void;
   /** A post's comments or reactions changed. Sent to sockets that watch it. */
   'post:changed': (signal: { id: string; onlyReactions?: boolean }) => void;
 }

@@ -1,8 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
-import { button, shown } from './fixtures.ts';
+import { button, field, shown } from './fixtures.ts';
 
 export function messageBox(page: Page): Locator {
-  return page.getByRole('textbox', { name: 'Message', exact: true });
+  return field(page, 'Message');
 }
 
 export function bubbles(page: Page): Locator {

@@ -52,6 +52,14 @@ export function button(within: Page | Locator, name: string | RegExp): Locator {
   return within.getByRole('button', { name, exact: true });
 }
 
+export function field(within: Page | Locator, name: string): Locator {
+  return within.getByRole('textbox', { name, exact: true });
+}
+
+export function postCards(page: Page, text?: string | RegExp): Locator {
+  return shown(page.getByTestId('post-card')).filter({ hasText: text });
+}
+
 export function textOn(within: Page | Locator, text: string | RegExp): Locator {
   return shown(within.getByText(text));
 }

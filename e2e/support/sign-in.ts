@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { codeSentTo } from '../../backend/testing/outbox.ts';
 import type { TestServer } from '../../backend/testing/server.ts';
-import { button, expect, textOn } from './fixtures.ts';
+import { button, expect, field, textOn } from './fixtures.ts';
 
 export function fill(page: Page, label: string, text: string): Promise<void> {
-  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
+  return field(page, label).fill(text);
 }
 
 /** Waits for the code screen, and types in the code from the outbox. */

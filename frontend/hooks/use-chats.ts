@@ -21,7 +21,7 @@ export function useChatList(listingId?: string): Paged<Chat> {
   return { ...list, items: [...list.items].sort((a, b) => Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt)) };
 }
 
-export function useChat(id: string): UseQueryResult<Chat> {
+export function useChatById(id: string): UseQueryResult<Chat> {
   return useApi('GET /chats/:id', { params: { id } }, { initialData: () => cachedChat(id), initialDataUpdatedAt: 0 });
 }
 

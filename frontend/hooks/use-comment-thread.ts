@@ -1,14 +1,14 @@
 import { commentText, type Comment, type CommentOrRemoved } from '@student-social/contract/conversation';
 import { isRemoved } from '@student-social/contract/removed';
 import { useState } from 'react';
-import { failedWith, messageOf } from '@/lib/api-error';
+import { messageOf, unlessAlreadyGone } from '@/lib/api-error';
 import { randomId } from '@/lib/random-id';
 import { dropCached } from '@/services/cache';
 import { callApi } from '@/services/http';
 import { rereadConversation } from '@/services/post-watch';
-import { keepCommentDraft, restoreCommentDraft, useCommentDrafts } from '@/stores/comment-drafts';
+import { sendComment } from '@/services/send-comment';
+import { keepCommentDraft, useCommentDrafts } from '@/stores/comment-drafts';
 import { askToConfirm, showToast } from '@/stores/overlays';
-import { useSessionStore } from '@/stores/session';
 import { useGo } from './use-go';
 import { useMe } from './use-me';
 import { usePaged, type Paged } from './use-paged';
@@ -77,21 +77,13 @@ export function useCommentThread(postId: string): CommentThread {
     setSent((all) => [...all, shown]);
     keepCommentDraft(postId, { text: '' });
 
-    callApi('POST /posts/:id/comments', { params, body: { text, clientId } }).then(
-      ({ id }) => {
-        setSent((all) => all.map((comment) => (comment === shown ? { ...shown, id } : comment)));
-        void rereadConversation(postId);
-      },
-      (failure: unknown) => {
-        if (useSessionStore.getState().me?.id !== me.id) return;
-        setSent((all) => all.filter((comment) => comment !== shown));
-        restoreCommentDraft(postId, { text: draft.text, clientId });
-        const message = `Your comment wasn't sent. ${messageOf(failure)}`;
-        setError(message);
-        if (!go.isFocused()) showToast(message, { label: 'Open', run: () => go.navigate('PostDetail', params) });
-        if (failedWith(failure, 'not_found')) void rereadConversation(postId);
-      },
-    );
+    void sendComment({ postId, text, clientId }).then(({ id, problem }) => {
+      if (id) return setSent((all) => all.map((comment) => (comment === shown ? { ...shown, id } : comment)));
+      setSent((all) => all.filter((comment) => comment !== shown));
+      setError(problem);
+      if (problem && !go.isFocused())
+        showToast(problem, { label: 'Open', run: () => go.navigate('PostDetail', params) });
+    });
   }
 
   async function remove(id: string): Promise<void> {
@@ -104,12 +96,10 @@ export function useCommentThread(postId: string): CommentThread {
     if (!(await askToConfirm(question))) return;
     setDeletedIds((ids) => [...ids, id]);
     try {
-      await callApi('DELETE /comments/:id', { params: { id } });
+      await callApi('DELETE /comments/:id', { params: { id } }).catch(unlessAlreadyGone);
     } catch (failure) {
-      if (!failedWith(failure, 'not_found')) {
-        setDeletedIds((ids) => ids.filter((other) => other !== id));
-        return showToast(`Your comment wasn't deleted. ${messageOf(failure)}`);
-      }
+      setDeletedIds((ids) => ids.filter((other) => other !== id));
+      return showToast(`Your comment wasn't deleted. ${messageOf(failure)}`);
     }
     dropCached((record) => record.id === id);
     await rereadConversation(postId);

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react
 import { messageOf } from '@/lib/api-error';
 import { putFirst, updateInPlace } from '@/lib/feed-pages';
 import { placeHolds } from '@/lib/places';
+import { refetchIfAged } from '@/services/cache';
 import { callApi } from '@/services/http';
 import { queryClient, queryKeyOf } from '@/services/query-client';
 import { showToast } from '@/stores/overlays';
@@ -69,6 +70,7 @@ export function useFeed(query: Place & { limit?: number }, { active, isAtTop, go
     goToTop();
     if (refreshing) return;
     setRefreshing(true);
+    refetchIfAged('GET /stories/authors');
     await loadNewest(() => true).catch((failure: unknown) => showToast(messageOf(failure)));
     setRefreshing(false);
   }

@@ -1,13 +1,9 @@
 import type { RouteKey } from '@student-social/contract/routes';
 import { useIsFocused } from '@react-navigation/native';
-import type { InfiniteData, Query } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { refetchIfAged, takesOneRequest } from '@/services/cache';
 import { queryClient, queryKeyOf } from '@/services/query-client';
-
-/** A longer list is being read, and would cost a request for every page. */
-function takesOneRequest({ state }: Query): boolean {
-  return ((state.data as Partial<InfiniteData<unknown>> | undefined)?.pages?.length ?? 1) === 1;
-}
+import { useAppActive } from './use-app-active';
 
 /**
  * Fetches a route again whenever the student comes back to it. Screens stay mounted under others,
@@ -25,4 +21,12 @@ export function useFreshOnReturn(
   useEffect(() => {
     if (inView) refetch();
   }, [inView]);
+}
+
+/** The same for a tab's list, which stays mounted all day, but only once it has aged: data is prepaid. */
+export function useFreshOnceAged(route: RouteKey): void {
+  const [focused, active] = [useIsFocused(), useAppActive()];
+  useEffect(() => {
+    if (focused && active) refetchIfAged(route);
+  }, [focused, active, route]);
 }

@@ -1,5 +1,6 @@
 import type { SaleStatus } from '@student-social/contract/enums';
-import { failedWith, messageOf } from '@/lib/api-error';
+import { failedWith, messageOf, unlessAlreadyGone } from '@/lib/api-error';
+import { refetchRoutes } from '@/services/cache';
 import { callApi } from '@/services/http';
 import { noteListingDeleted, noteListingSaved } from '@/services/listing-cache';
 import { askToConfirm, showToast, type Question } from '@/stores/overlays';
@@ -31,19 +32,18 @@ async function setStatus(id: string, status: SaleStatus): Promise<void> {
     showToast(`Marked as ${status}`);
   } catch (error) {
     showToast(messageOf(error));
+    // It was sold, hidden or deleted since it was drawn.
+    if (failedWith(error, 'conflict', 'not_found')) void refetchRoutes('GET /listings/:id', 'GET /users/:id/listings');
   }
 }
 
 async function remove(id: string): Promise<boolean> {
   if (!(await askToConfirm(DELETE))) return false;
   try {
-    await callApi('DELETE /listings/:id', { params: { id } });
+    await callApi('DELETE /listings/:id', { params: { id } }).catch(unlessAlreadyGone);
   } catch (error) {
-    // Missing means that an earlier try got through, and only its answer was lost.
-    if (!failedWith(error, 'not_found')) {
-      showToast(messageOf(error));
-      return false;
-    }
+    showToast(messageOf(error));
+    return false;
   }
   noteListingDeleted(id);
   showToast('Listing deleted');

@@ -1,16 +1,12 @@
 import type { Post } from '@student-social/contract/posts';
-import { setStringAsync } from 'expo-clipboard';
-import { failedWith, messageOf } from '@/lib/api-error';
+import { messageOf, unlessAlreadyGone } from '@/lib/api-error';
 import { dropCached, refetchRoutes } from '@/services/cache';
 import { callApi } from '@/services/http';
 import { SERVER_URL } from '@/services/server-address';
 import { askToConfirm, showMenu, showToast } from '@/stores/overlays';
+import { copyText } from './copy-text';
 import { useMe } from './use-me';
 import { blockAction, reportAction } from './use-safety';
-
-async function copy(text: string, done: string): Promise<void> {
-  showToast((await setStringAsync(text)) ? done : "This couldn't be copied");
-}
 
 async function deletePost(id: string, onDeleted?: () => void): Promise<void> {
   const confirmed = await askToConfirm({
@@ -21,10 +17,9 @@ async function deletePost(id: string, onDeleted?: () => void): Promise<void> {
   });
   if (!confirmed) return;
   try {
-    await callApi('DELETE /posts/:id', { params: { id } });
+    await callApi('DELETE /posts/:id', { params: { id } }).catch(unlessAlreadyGone);
   } catch (error) {
-    // Not found: it was already deleted, on another device or by a try whose answer was lost.
-    if (!failedWith(error, 'not_found')) return showToast(messageOf(error));
+    return showToast(messageOf(error));
   }
   onDeleted?.();
   dropCached((record) => record.id === id || record.targetId === id || record.postId === id);
@@ -37,8 +32,8 @@ export function usePostMenu({ id, text, author }: Post, onDeleted?: () => void):
   const own = useMe().id === author.id;
   return () =>
     showMenu(own ? 'Your post' : `${author.displayName}'s post`, [
-      text !== '' && { label: 'Copy text', icon: 'copy-outline', run: () => void copy(text, 'Text copied') },
-      { label: 'Copy link', icon: 'link-outline', run: () => void copy(`${SERVER_URL}/posts/${id}`, 'Link copied') },
+      text !== '' && { label: 'Copy text', icon: 'copy-outline', run: () => copyText(text) },
+      { label: 'Copy link', icon: 'link-outline', run: () => copyText(`${SERVER_URL}/posts/${id}`, 'Link copied') },
       own && { label: 'Delete', icon: 'trash-outline', danger: true, run: () => void deletePost(id, onDeleted) },
       !own && reportAction('post', id),
       !own && blockAction(author),

@@ -3,7 +3,7 @@ import { PAGE_SIZE } from '@student-social/contract/limits';
 import type { Story } from '@student-social/contract/stories';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { failedWith, messageOf } from '@/lib/api-error';
+import { messageOf, unlessAlreadyGone } from '@/lib/api-error';
 import { dropCached, refetchRoutes } from '@/services/cache';
 import { callApi } from '@/services/http';
 import { queryKeyOf } from '@/services/query-client';
@@ -56,9 +56,9 @@ export async function deleteStory(id: string): Promise<void> {
   };
   if (!(await askToConfirm(question))) return;
   try {
-    await callApi('DELETE /stories/:id', { params: { id } });
+    await callApi('DELETE /stories/:id', { params: { id } }).catch(unlessAlreadyGone);
   } catch (error) {
-    if (!failedWith(error, 'not_found')) return showToast(messageOf(error));
+    return showToast(messageOf(error));
   }
   dropCached((record) => record.id === id);
   showToast('Story deleted');

@@ -22,3 +22,8 @@ export function failedWith(error: unknown, ...codes: ApiFailure['code'][]): erro
 export function messageOf(error: unknown): string {
   return error instanceof ApiFailure ? error.message : 'Something went wrong. Try again';
 }
+
+/** For a deletion. "Not found" means that it is gone already: from another device, or by a try whose answer was lost. */
+export function unlessAlreadyGone(error: unknown): void {
+  if (!failedWith(error, 'not_found')) throw error;
+}

@@ -4,7 +4,7 @@ interface Identified {
   id: string;
 }
 
-export function pagesHold(pages: Page<Identified>[], id: string): boolean {
+function pagesHold(pages: Page<Identified>[], id: string): boolean {
   return pages.some(({ items }) => items.some((item) => item.id === id));
 }
 

@@ -1,7 +1,8 @@
 /** One change reaches every cached copy. Ids are unique across kinds, so an id finds a record wherever it is. */
 import type { RouteKey } from '@student-social/contract/routes';
+import type { InfiniteData, Query } from '@tanstack/react-query';
 import { DROP, replaceDeep, type Json } from '@/lib/replace-deep';
-import { queryClient, queryKeyOf } from './query-client';
+import { AGED_AFTER_MS, queryClient, queryKeyOf } from './query-client';
 
 function rewriteCache(visit: (record: Json) => Json | typeof DROP, route?: RouteKey): void {
   for (const query of queryClient.getQueryCache().findAll(route && { queryKey: queryKeyOf(route) })) {
@@ -49,4 +50,15 @@ export function findCached<Item extends { id: string }>(id: string, hasField: ke
 /** Fetches these routes again now if they are mounted, and otherwise when they next are. */
 export async function refetchRoutes(...routes: RouteKey[]): Promise<void> {
   await Promise.all(routes.map((route) => queryClient.invalidateQueries({ queryKey: queryKeyOf(route) })));
+}
+
+/** A longer list is being read, and would cost a request for every page. */
+export function takesOneRequest({ state }: Query): boolean {
+  return ((state.data as Partial<InfiniteData<unknown>> | undefined)?.pages?.length ?? 1) === 1;
+}
+
+/** Fetches a route again where it is on show, but only if it has aged or is known to be out of date. */
+export function refetchIfAged(route: RouteKey): void {
+  const predicate = (query: Query): boolean => query.isStaleByTime(AGED_AFTER_MS) && takesOneRequest(query);
+  void queryClient.refetchQueries({ queryKey: queryKeyOf(route), type: 'active', predicate }, { cancelRefetch: false });
 }

@@ -7,6 +7,9 @@ const MINUTE = 60_000;
 /** How long unused data is kept, in memory and on the device. */
 export const CACHE_LIFETIME = 14 * 24 * 60 * MINUTE;
 
+/** How long a tab's list, or the stories row, is shown to a returning student without being read again. */
+export const AGED_AFTER_MS = 2 * MINUTE;
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {

@@ -24,3 +24,14 @@ export function restoreCommentDraft(postId: string, failed: CommentDraft): void 
   const since = useCommentDrafts.getState().byPost[postId];
   keepCommentDraft(postId, since ? { text: `${failed.text}\n${since.text}` } : failed);
 }
+
+export interface UnansweredComment extends Required<CommentDraft> {
+  postId: string;
+}
+
+/** A comment stays here until the server answers, so closing the app loses none. */
+export const useUnansweredComments = createAccountStore(
+  'unanswered-comments',
+  { comments: [] as UnansweredComment[] },
+  { followOtherTabs: true },
+);

@@ -11,6 +11,7 @@ import { insertBlock, insertEvent, insertListing, insertPost } from '../../testi
 import { users } from '../db/schema/index.ts';
 import { mediaDir } from '../media/files.ts';
 import { sweepMediaJob } from '../media/sweep.ts';
+import { forgetEvidence } from '../safety/forget-evidence.ts';
 import { eraseDeletedAccounts } from './erasure.ts';
 
 const server = await serverForFile();
@@ -166,7 +167,7 @@ test('an open report keeps its evidence through an erasure, until it is settled'
   expect((await moderator.fetch(`/media/${path}`)).status).toBe(200);
 
   await accepted(moderator.post(`/reports/${report.id}/resolve`, { action: 'dismiss' }));
-  await eraseDeletedAccounts.run(ctx);
+  await forgetEvidence.run(ctx);
   await sweepMediaJob.run(ctx);
   expect([await tablesMentioning('springbok'), await tablesMentioning(path)]).toEqual([[], []]);
 });

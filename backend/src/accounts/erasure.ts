@@ -1,6 +1,6 @@
 import { ERASE_AFTER_DAYS } from '@student-social/contract/limits';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, inArray, isNotNull, isNull, lte, ne, notExists, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, lte, notExists, or, sql } from 'drizzle-orm';
 import { withdrawFromPosts } from '../conversation/withdraw.ts';
 import type { Queryable } from '../db/database.ts';
 import {
@@ -13,7 +13,6 @@ import {
   notifications,
   posts,
   profiles,
-  reports,
   savedItems,
   sessions,
   stories,
@@ -72,16 +71,6 @@ async function eraseAccount(tx: Queryable, userId: string, now: Date): Promise<v
   await tx.update(users).set({ erasedAt: now }).where(eq(users.id, userId));
 }
 
-/** A report's copy of an erased student's content lasts only while the report is open. */
-async function eraseSettledEvidence(db: Queryable): Promise<void> {
-  const erased = db.select({ id: users.id }).from(users).where(isNotNull(users.erasedAt));
-  const none = { text: '', media: [] };
-  await db
-    .update(reports)
-    .set({ evidence: none, mediaPaths: [] })
-    .where(and(inArray(reports.authorId, erased), ne(reports.status, 'open'), ne(reports.evidence, none)));
-}
-
 export const eraseDeletedAccounts: Job = {
   name: 'erase-deleted-accounts',
   cron: '40 2 * * *',
@@ -94,6 +83,5 @@ export const eraseDeletedAccounts: Job = {
         and(eq(users.status, 'deleted'), isNull(users.erasedAt), lte(users.deletedAt, subDays(now, ERASE_AFTER_DAYS))),
       );
     for (const { id } of due) await db.transaction((tx) => eraseAccount(tx, id, now));
-    await eraseSettledEvidence(db);
   },
 };

@@ -1,11 +1,11 @@
-import type { Page, PageQuery, Person } from '@student-social/contract/common';
+import type { Page, PageQuery } from '@student-social/contract/common';
 import type { Notice } from '@student-social/contract/notifications';
-import { desc, eq, inArray, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Queryable } from '../db/database.ts';
 import { keyset, toPage } from '../db/paging.ts';
-import { comments, events, notifications, posts, profiles } from '../db/schema/index.ts';
-import { personColumns, toPerson } from '../people.ts';
+import { comments, events, notifications, posts } from '../db/schema/index.ts';
+import { peopleById } from '../people.ts';
 import { standingFor } from './standing.ts';
 
 const NAMED_ACTORS = 2;
@@ -32,11 +32,6 @@ function selectGroups(db: Queryable, userId: string, query: PageQuery) {
     .as('grouped');
 }
 
-async function peopleById(db: Queryable, ids: string[]): Promise<Map<string, Person>> {
-  const rows = await db.select(personColumns).from(profiles).where(inArray(profiles.id, ids));
-  return new Map(rows.map((row) => [row.id, toPerson(row)]));
-}
-
 export async function listNotices({ db }: Context, userId: string, query: PageQuery): Promise<Page<Notice>> {
   const groups = selectGroups(db, userId, query);
   const found = await db
@@ -60,7 +55,7 @@ export async function listNotices({ db }: Context, userId: string, query: PageQu
     const distinct = [...new Set(actorIds)];
     return { ...row, actorCount: distinct.length, namedIds: distinct.slice(0, NAMED_ACTORS) };
   });
-  const people = await peopleById(
+  const personOf = await peopleById(
     db,
     rows.flatMap((row) => row.namedIds),
   );
@@ -70,7 +65,7 @@ export async function listNotices({ db }: Context, userId: string, query: PageQu
     (row) => [row.createdAt, row.id],
     ({ namedIds, createdAt, ...row }) => ({
       ...row,
-      actors: namedIds.flatMap((id) => people.get(id) ?? []),
+      actors: namedIds.flatMap((id) => personOf(id) ?? []),
       createdAt: createdAt.toISOString(),
     }),
   );

@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@student-social/contract/common';
 import type { Interest, ProfileListing } from '@student-social/contract/profiles';
 import { isRemoved } from '@student-social/contract/removed';
 import { and, count, eq, inArray, ne, sql } from 'drizzle-orm';
+import { otherMemberId } from '../chats/records.ts';
 import type { Context } from '../context.ts';
 import type { Queryable } from '../db/database.ts';
 import { keyset, toPage } from '../db/paging.ts';
@@ -15,7 +16,7 @@ const SHELVES = { active: listingOnSale, sold: eq(listings.status, 'sold') };
 
 /** The seller's private numbers. They count only students whom the seller can see. */
 async function readInterest(db: Queryable, seller: Viewer, ids: string[]): Promise<(id: string) => Interest> {
-  const buyerId = sql`(case ${chats.lowMemberId} when ${seller.id} then ${chats.highMemberId} else ${chats.lowMemberId} end)`;
+  const buyerId = otherMemberId(seller.id);
   const [saves, enquiries] = await Promise.all([
     db
       .select({ id: savedItems.targetId, savedBy: count() })

@@ -7,10 +7,10 @@ import { keyset, toPage } from '../db/paging.ts';
 import { decisions, reports, users } from '../db/schema/index.ts';
 import { invalidField, notFound, Refusal } from '../errors.ts';
 import { refreshBells, withUnreadFrom } from '../notifications/notify.ts';
+import { peopleById } from '../people.ts';
 import { MODERATORS_ROOM } from '../realtime/rooms.ts';
 import { endSessionsOf } from '../sessions.ts';
 import { NOTHING_TO_ANNOUNCE, setHidden, type Announcement } from './hiding.ts';
-import { peopleById } from './people-by-id.ts';
 import { toReport } from './reports.ts';
 
 type Action = Decision['action'];

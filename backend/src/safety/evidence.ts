@@ -1,6 +1,6 @@
 import type { MediaRef } from '@student-social/contract/common';
 import type { ReportTarget } from '@student-social/contract/enums';
-import { formatPrice } from '@student-social/contract/money';
+import { formatPrice, toNad } from '@student-social/contract/money';
 import type { Evidence } from '@student-social/contract/safety';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
@@ -40,7 +40,7 @@ const COPIERS: Record<ReportTarget, Copier> = {
     copyOf(event.organiserId, [event.title, event.venue, event.description], [event.cover]),
   ),
   listing: copier(listings, ({ sellerId, title, priceCents, isMonthlyRent, description, photos }) =>
-    copyOf(sellerId, [title, formatPrice({ priceNad: priceCents / 100, isMonthlyRent }), description], photos),
+    copyOf(sellerId, [title, formatPrice({ priceNad: toNad(priceCents), isMonthlyRent }), description], photos),
   ),
   user: copier(profiles, (user) =>
     copyOf(user.id, [user.displayName, `@${user.handle}`, user.studyField, user.bio], [user.avatar]),

@@ -7,9 +7,9 @@ import { createOnce } from '../db/create-once.ts';
 import { keyset, toPage } from '../db/paging.ts';
 import { reports } from '../db/schema/index.ts';
 import { invalidField, notFound } from '../errors.ts';
+import { peopleById } from '../people.ts';
 import { MODERATORS_ROOM } from '../realtime/rooms.ts';
 import { copyTarget } from './evidence.ts';
-import { peopleById } from './people-by-id.ts';
 
 const GATHERED_SHOWN = 10;
 const isOpen = eq(reports.status, 'open');

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
+import { heard } from '../../testing/chats.ts';
 import { sampleVideo, upload, uploadImage } from '../../testing/media.ts';
 import { serverForFile } from '../../testing/per-file.ts';
 import { insertBlock } from '../../testing/rows.ts';
@@ -126,4 +127,15 @@ test("no media, another student's upload and an upload made for a post are refus
 test('a 31 s video is refused, and the limit is named', async () => {
   const { body } = await upload(await server.student(), 'story', await sampleVideo({ seconds: 31 }));
   expect(body.error.message).toMatch('30');
+});
+
+test('a new story is signalled to everyone but across a block', async () => {
+  const [author, reader, blocked] = await Promise.all([1, 2, 3].map(() => server.student()));
+  await insertBlock(ctx, author, blocked);
+  const sockets = await Promise.all([reader.connect(), blocked.connect()]);
+  const signals = sockets.map((socket) => heard(socket, 'story:new'));
+  await share(author);
+  // An ack arrives after whatever was emitted before it.
+  await Promise.all(sockets.map((socket) => socket.emitWithAck('post:watch', { id: null })));
+  expect(signals.map(({ length }) => length)).toEqual([1, 0]);
 });

@@ -9,8 +9,9 @@ import { stories, storyViews, uploads } from '../db/schema/index.ts';
 import { notFound, Refusal } from '../errors.ts';
 import type { Job } from '../jobs/queue.ts';
 import { setAttachments } from '../media/attachments.ts';
+import { userRoom } from '../realtime/rooms.ts';
 import type { Viewer } from '../sessions.ts';
-import { storyBrowsable, storyReadable } from '../visibility.ts';
+import { blockedIds, storyBrowsable, storyReadable } from '../visibility.ts';
 import { findStory } from './read.ts';
 
 export async function addStory(
@@ -40,6 +41,7 @@ export async function addStory(
     });
     return id;
   });
+  if (story.created) ctx.io.except((await blockedIds(ctx.db, viewer.id)).map(userRoom)).emit('story:new');
   return findStory(ctx, viewer, story.id);
 }
 

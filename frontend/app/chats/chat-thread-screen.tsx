@@ -7,7 +7,7 @@ import { PinnedListing } from '@/components/chats/pinned-listing';
 import { Screen } from '@/components/shell/screen';
 import { IconButton } from '@/components/ui/icon-button';
 import { Loaded } from '@/components/ui/states';
-import { useChat } from '@/hooks/use-chats';
+import { useChatById } from '@/hooks/use-chats';
 import { useGo } from '@/hooks/use-go';
 import { blockAction, reportAction, unblockAction } from '@/hooks/use-safety';
 import type { ScreenProps } from '@/lib/screens';
@@ -27,9 +27,12 @@ function ChatOptions({ chat: { other, blockedByMe } }: { chat: Chat }): ReactEle
 }
 
 export function ChatThreadView({ route }: ScreenProps<'ChatThread'>): ReactElement {
-  const query = useChat(route.params.id);
+  const query = useChatById(route.params.id);
   return (
-    <Screen title={query.data ? chatTitle(query.data) : 'Chat'} actions={query.data && <ChatOptions chat={query.data} />}>
+    <Screen
+      title={query.data ? chatTitle(query.data) : 'Chat'}
+      actions={query.data && <ChatOptions chat={query.data} />}
+    >
       <Loaded query={query}>
         {(chat) => (
           // Going from one chat to another reuses this screen.

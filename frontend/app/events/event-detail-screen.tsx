@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { CampusLabel } from '@/components/campuses/campus-label';
 import { AnswerBar } from '@/components/events/answer-bar';
 import { EventTags } from '@/components/events/event-tags';
-import { MediaImage } from '@/components/media/media-image';
+import { Thumbnail } from '@/components/media/media-image';
 import { Byline } from '@/components/people/byline';
 import { DescriptionCard } from '@/components/posts/description-card';
 import { SaveButton } from '@/components/saved/save-button';
@@ -20,7 +20,7 @@ import { EmptyState, Loaded } from '@/components/ui/states';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useDetail } from '@/hooks/use-detail';
-import { useEventActions } from '@/hooks/use-event-actions';
+import { useEventChanges } from '@/hooks/use-event-changes';
 import { useGo } from '@/hooks/use-go';
 import { useMe } from '@/hooks/use-me';
 import { useOpenChat } from '@/hooks/use-open-chat';
@@ -46,7 +46,7 @@ function HeaderActions({ event }: { event: CampusEvent }): ReactElement {
 function Cover({ cover }: { cover: MediaRef }): ReactElement {
   return (
     <Tap aria-label="Open the cover" onPress={() => openViewer([cover])} style={styles.cover}>
-      <MediaImage path={cover.thumbPath ?? cover.path} blurhash={cover.blurhash} style={StyleSheet.absoluteFill} />
+      <Thumbnail media={cover} />
     </Tap>
   );
 }
@@ -71,7 +71,7 @@ function OrganiserCard({ event: { organiser } }: { event: CampusEvent }): ReactE
 function OrganiserTools({ event }: { event: CampusEvent }): ReactElement {
   const { id } = event;
   const go = useGo();
-  const { cancel } = useEventActions();
+  const { cancel } = useEventChanges();
   if (statusNow(event) !== 'scheduled') return <Fact icon="person-outline">You organised this</Fact>;
   return (
     <RowGroup title="You organise this">

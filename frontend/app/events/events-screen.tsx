@@ -12,6 +12,7 @@ import { FilterChips } from '@/components/ui/filter-chips';
 import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useFreshOnceAged } from '@/hooks/use-fresh-on-return';
 import { useGo } from '@/hooks/use-go';
 import { useListTop } from '@/hooks/use-list-top';
 import { usePaged } from '@/hooks/use-paged';
@@ -35,6 +36,7 @@ export function EventsView({ route }: ScreenProps<'Events'>): ReactElement {
 
   const query = { ...filters, ...place };
   const list = usePaged('GET /events', { query });
+  useFreshOnceAged('GET /events');
   const narrow = (change: Filters): void => setFilters({ ...filters, ...change });
   const organise = (): void => go.navigate('EventForm');
 

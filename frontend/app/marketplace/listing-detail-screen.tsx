@@ -72,7 +72,7 @@ function Summary({ listing }: { listing: Listing }): ReactElement {
           {formatPrice(listing)}
         </Text>
         <View>
-          <ListingStatusTag status={listing.status} />
+          {listing.status === 'active' ? <Tag label="Active" /> : <ListingStatusTag status={listing.status} />}
         </View>
       </View>
       <Text role="heading" aria-level={2} variant="heading" selectable>

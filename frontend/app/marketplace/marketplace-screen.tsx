@@ -14,6 +14,7 @@ import { FilterChips } from '@/components/ui/filter-chips';
 import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
 import { useDebounced } from '@/hooks/use-debounced';
+import { useFreshOnceAged } from '@/hooks/use-fresh-on-return';
 import { useGo } from '@/hooks/use-go';
 import { useColumn } from '@/hooks/use-layout';
 import { useListTop } from '@/hooks/use-list-top';
@@ -44,6 +45,7 @@ export function MarketplaceView({ route }: ScreenProps<'Marketplace'>): ReactEle
   const q = useDebounced(typed.trim()) || undefined;
   const query = { q, ...choices, ...place, minPrice: price.minPrice?.toString(), maxPrice: price.maxPrice?.toString() };
   const list = usePaged('GET /listings', { query });
+  useFreshOnceAged('GET /listings');
   const narrow = (change: Filters): void => setFilters({ ...filters, ...change });
   const sell = (): void => go.navigate('ListingForm');
 

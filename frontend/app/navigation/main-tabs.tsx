@@ -7,6 +7,7 @@ import { ScreenLayer } from '@/components/shell/screen-layer';
 import { TabBar, type TabName } from '@/components/shell/tab-bar';
 import { AFTER_FIRST_CARDS_MS } from '@/constants/app';
 import { useLiveBadges } from '@/hooks/use-badges';
+import { useCommentResending } from '@/hooks/use-comment-resending';
 import { useIsWide } from '@/hooks/use-layout';
 import { useOfflineCopy } from '@/hooks/use-offline-copy';
 import type { TabParams } from '@/lib/screens';
@@ -36,6 +37,7 @@ function Capsule({ state, navigation }: BottomTabBarProps): ReactElement | null 
 
 export function MainTabs(): ReactElement {
   useLiveBadges();
+  useCommentResending();
   useOfflineCopy();
   useEffect(() => {
     const timer = setTimeout(loadLaterScreens, AFTER_FIRST_CARDS_MS);
@@ -49,7 +51,11 @@ export function MainTabs(): ReactElement {
         backBehavior="history"
         tabBar={(props) => <Capsule {...props} />}
         screenOptions={({ route }) => ({ headerShown: false, title: route.name })}
-        screenLayout={({ children }) => <ScreenLayer><CrashBoundary>{children}</CrashBoundary></ScreenLayer>}
+        screenLayout={({ children }) => (
+          <ScreenLayer>
+            <CrashBoundary>{children}</CrashBoundary>
+          </ScreenLayer>
+        )}
       >
         <Tab.Screen name="Home" component={HomeView} />
         <Tab.Screen name="Events" component={LaterScreen} />

@@ -1,13 +1,13 @@
 import type { Chat } from '@student-social/contract/chats';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Age } from '@/components/ui/age';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge, withUnread } from '@/components/ui/badge';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
 import { useMe } from '@/hooks/use-me';
-import { age } from '@/lib/format';
 import { chatSubject, chatTitle, previewOf, type QueuedMessage } from '@/lib/thread';
 import { useSendQueue } from '@/stores/chats';
 import { layout } from '@/styles/primitives';
@@ -35,14 +35,18 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
       onPress={() => go.navigate('ChatThread', { id: chat.id })}
       style={[layout.card, layout.row, styles.row]}
     >
-      {subject === null ? <Avatar person={chat.other ?? NOBODY} size="lg" /> : <ListingThumbnail listing={chat.listing} />}
+      {subject === null ? (
+        <Avatar person={chat.other ?? NOBODY} size="lg" />
+      ) : (
+        <ListingThumbnail listing={chat.listing} />
+      )}
       <View style={layout.fill}>
         <View style={layout.row}>
           <Text variant="strong" numberOfLines={1} style={layout.fill}>
             {title}
           </Text>
           <Text variant="caption" tone="muted">
-            {age(chat.lastMessageAt)}
+            <Age time={chat.lastMessageAt} />
           </Text>
         </View>
         {subject !== null && (

@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { FootBar } from '@/components/shell/screen';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { copyText } from '@/hooks/copy-text';
 import { useOpenChat } from '@/hooks/use-open-chat';
 import { unblockAction } from '@/hooks/use-safety';
 import { useChatDrafts } from '@/stores/chats';
 import { space } from '@/styles/tokens';
-import { copyText } from './unsent-message';
 
 /** Takes the message box's place when nothing more can be sent. */
 export function ClosedNotice({ chat: { id, closed, other, blockedByMe } }: { chat: Chat }): ReactElement {
@@ -24,7 +24,9 @@ export function ClosedNotice({ chat: { id, closed, other, blockedByMe } }: { cha
         <Button label="Continue in a general chat" onPress={() => openChat({ userId: other.id })} />
       )}
       {other && blockedByMe && <Button kind="outline" label="Unblock" onPress={unblockAction(other).run} />}
-      {typed ? <Button kind="quiet" icon="copy-outline" label="Copy what you typed" onPress={() => copyText(typed)} /> : null}
+      {typed ? (
+        <Button kind="quiet" icon="copy-outline" label="Copy what you typed" onPress={() => copyText(typed)} />
+      ) : null}
     </FootBar>
   );
 }

@@ -2,7 +2,7 @@ import type { Chat } from '@student-social/contract/chats';
 import { isRemoved } from '@student-social/contract/removed';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MediaImage } from '@/components/media/media-image';
+import { Thumbnail } from '@/components/media/media-image';
 import { Icon } from '@/components/ui/icon';
 import { layout } from '@/styles/primitives';
 import { colors, radii, sizes } from '@/styles/tokens';
@@ -12,12 +12,7 @@ export function ListingThumbnail({ listing }: Pick<Chat, 'listing'>): ReactEleme
   return (
     <View style={[styles.frame, layout.centre]}>
       {shown?.photo ? (
-        <MediaImage
-          path={shown.photo.thumbPath ?? shown.photo.path}
-          blurhash={shown.photo.blurhash}
-          accessibilityLabel={`Photo of ${shown.title}`}
-          style={StyleSheet.absoluteFill}
-        />
+        <Thumbnail media={shown.photo} accessibilityLabel={`Photo of ${shown.title}`} />
       ) : (
         <Icon name="pricetag-outline" color="muted" />
       )}

@@ -3,7 +3,7 @@ import type { MediaRef } from '@student-social/contract/common';
 import { isRemoved } from '@student-social/contract/removed';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { MediaImage } from '@/components/media/media-image';
+import { Thumbnail } from '@/components/media/media-image';
 import { IconButton } from '@/components/ui/icon-button';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
@@ -20,7 +20,7 @@ function Photo({ image }: { image: MediaRef }): ReactElement {
   const aspectRatio = Math.min(PHOTO.widest, Math.max(PHOTO.narrowest, image.width / image.height));
   return (
     <Tap aria-label="Open photo" onPress={() => openViewer([image])} style={[styles.photo, { aspectRatio }]}>
-      <MediaImage path={image.thumbPath ?? image.path} blurhash={image.blurhash} style={StyleSheet.absoluteFill} />
+      <Thumbnail media={image} />
     </Tap>
   );
 }

@@ -1,18 +1,14 @@
 import type { Chat } from '@student-social/contract/chats';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorText } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { copyText } from '@/hooks/copy-text';
 import { useFailedMessage } from '@/hooks/use-chats';
 import type { QueuedMessage } from '@/lib/thread';
-import { showMenu, showToast } from '@/stores/overlays';
+import { showMenu } from '@/stores/overlays';
 import { Bubble } from './bubble';
-
-export function copyText(text: string): void {
-  void setStringAsync(text).then(() => showToast('Copied'));
-}
 
 export function UnsentMessage({ queued, chat }: { queued: QueuedMessage; chat: Chat }): ReactElement {
   const { retry, remove } = useFailedMessage(queued);
@@ -33,7 +29,9 @@ export function UnsentMessage({ queued, chat }: { queued: QueuedMessage; chat: C
         time={queued.queuedAt}
         text={queued.text}
         state={failed ? 'Not sent' : 'Sending'}
-        beside={failed && <IconButton icon="alert-circle" color="danger" label="Retry or delete" onPress={showOptions} />}
+        beside={
+          failed && <IconButton icon="alert-circle" color="danger" label="Retry or delete" onPress={showOptions} />
+        }
       >
         {queued.imagePath !== undefined && <Text tone="onTealMuted">Photo</Text>}
       </Bubble>

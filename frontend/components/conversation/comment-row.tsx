@@ -7,10 +7,10 @@ import { LinkedText } from '@/components/posts/linked-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { RemovedNotice } from '@/components/ui/states';
 import { Tag } from '@/components/ui/tag';
+import { useAge } from '@/hooks/use-age';
 import { isSending } from '@/hooks/use-comment-thread';
 import { useMe } from '@/hooks/use-me';
 import { blockAction, reportAction } from '@/hooks/use-safety';
-import { age } from '@/lib/format';
 import { showMenu } from '@/stores/overlays';
 import { layout } from '@/styles/primitives';
 import { colors, radii, space } from '@/styles/tokens';
@@ -24,6 +24,7 @@ interface Props<Shown> {
 function VisibleComment({ comment, onReply, onDelete }: Props<Comment>): ReactElement {
   const { id, author } = comment;
   const own = useMe().id === author.id;
+  const age = useAge(comment.createdAt);
   const sending = isSending(comment);
 
   function openMenu(): void {
@@ -37,7 +38,7 @@ function VisibleComment({ comment, onReply, onDelete }: Props<Comment>): ReactEl
 
   return (
     <>
-      <Byline person={author} campusId={comment.campusId} note={sending ? 'Sending…' : age(comment.createdAt)}>
+      <Byline person={author} campusId={comment.campusId} note={sending ? 'Sending…' : age}>
         <IconButton
           icon="ellipsis-horizontal"
           color="muted"

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { FootBar } from '@/components/shell/screen';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useEventActions } from '@/hooks/use-event-actions';
+import { useEventChanges } from '@/hooks/use-event-changes';
 import { isFull, statusNow } from '@/lib/event-facts';
 import { labelOf } from '@/lib/format';
 import { layout } from '@/styles/primitives';
@@ -17,7 +17,7 @@ const ICONS = {
 
 /** Interested and Going, or why the event takes no answers. Pressing one's own answer takes it back. */
 export function AnswerBar({ event }: { event: CampusEvent }): ReactElement {
-  const { answer } = useEventActions();
+  const { answer } = useEventChanges();
   const [sending, setSending] = useState<ResponseKind | null>(null);
   const status = statusNow(event);
   const noSeat = isFull(event) && event.myResponse !== 'going';

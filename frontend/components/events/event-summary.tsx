@@ -2,7 +2,7 @@ import type { CampusEvent } from '@student-social/contract/events';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CampusTag } from '@/components/campuses/campus-label';
-import { MediaImage } from '@/components/media/media-image';
+import { Thumbnail } from '@/components/media/media-image';
 import { SaveButton } from '@/components/saved/save-button';
 import { Tag } from '@/components/ui/tag';
 import { Tap } from '@/components/ui/tap';
@@ -34,7 +34,7 @@ export function EventSummary({ event }: { event: CampusEvent }): ReactElement {
   return (
     <View testID="event-card" style={[layout.card, styles.card]}>
       <Tap role="link" onPress={() => go.navigate('EventDetail', { id })}>
-        {cover && <MediaImage path={cover.thumbPath ?? cover.path} blurhash={cover.blurhash} style={styles.cover} />}
+        {cover && <Thumbnail media={cover} style={styles.cover} />}
         <View style={styles.body}>
           <View style={styles.heading}>
             <CalendarLeaf date={new Date(event.startsAt)} />

@@ -1,7 +1,7 @@
 import type { Listing } from '@student-social/contract/listings';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { MediaImage } from '@/components/media/media-image';
+import { Thumbnail } from '@/components/media/media-image';
 import { Icon } from '@/components/ui/icon';
 import { Tag } from '@/components/ui/tag';
 import { labelOf } from '@/lib/format';
@@ -14,9 +14,7 @@ export function ListingThumbnail({ listing, style }: { listing: Listing; style?:
   return (
     <View style={[styles.square, layout.centre, style]}>
       <Icon name="image-outline" size="lg" color="fieldBorder" />
-      {photo && (
-        <MediaImage path={photo.thumbPath ?? photo.path} blurhash={photo.blurhash} style={StyleSheet.absoluteFill} />
-      )}
+      {photo && <Thumbnail media={photo} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { MediaRef } from '@student-social/contract/common';
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { MediaImage } from '@/components/media/media-image';
+import { Thumbnail } from '@/components/media/media-image';
 import { Tap } from '@/components/ui/tap';
 import { useColumn } from '@/hooks/use-layout';
 import { openViewer } from '@/stores/viewer';
@@ -18,9 +18,6 @@ export function ListingPhotos({ photos }: { photos: MediaRef[] }): ReactElement 
   const [current, setCurrent] = useState(0);
   if (photos.length === 0) return null;
 
-  const picture = ({ thumbPath, path, blurhash }: MediaRef, fit: 'contain' | 'cover'): ReactElement => (
-    <MediaImage path={thumbPath ?? path} blurhash={blurhash} contentFit={fit} style={StyleSheet.absoluteFill} />
-  );
   return (
     <View style={styles.photos}>
       <ScrollView
@@ -39,7 +36,7 @@ export function ListingPhotos({ photos }: { photos: MediaRef[] }): ReactElement 
             onPress={() => openViewer(photos, index)}
             style={{ width, height: Math.min(width * SHAPE, MAX_HEIGHT) }}
           >
-            {picture(photo, 'contain')}
+            <Thumbnail media={photo} contentFit="contain" />
           </Tap>
         ))}
       </ScrollView>
@@ -52,7 +49,7 @@ export function ListingPhotos({ photos }: { photos: MediaRef[] }): ReactElement 
               onPress={() => pager.current?.scrollTo({ x: index * width })}
               style={[styles.thumbnail, index === current && styles.current]}
             >
-              {picture(photo, 'cover')}
+              <Thumbnail media={photo} />
             </Tap>
           ))}
         </View>

@@ -11,7 +11,7 @@ import { videoLength, type Attachment } from '@/lib/attachment';
 import { useUploadStore } from '@/stores/uploads';
 import { layout } from '@/styles/primitives';
 import { borders, colors, radii, space } from '@/styles/tokens';
-import { MediaImage } from './media-image';
+import { Thumbnail } from './media-image';
 import { MediaLabel } from './over-media';
 import { VideoPlayer } from './video-player';
 
@@ -40,16 +40,7 @@ export function AttachmentPreview({ attachment, fit = 'cover' }: PreviewProps): 
   const { key, kind, ref, durationSec } = attachment;
   return (
     <View style={[StyleSheet.absoluteFill, layout.centre, fit === 'cover' && styles.ground]}>
-      {ref ? (
-        <MediaImage
-          path={ref.thumbPath ?? ref.path}
-          blurhash={ref.blurhash}
-          contentFit={fit}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <DraftPreview key={key} attachment={attachment} fit={fit} />
-      )}
+      {ref ? <Thumbnail media={ref} contentFit={fit} /> : <DraftPreview key={key} attachment={attachment} fit={fit} />}
       {kind === 'video' && fit === 'cover' && (
         <MediaLabel style={styles.length}>{durationSec ? videoLength(durationSec) : 'Video'}</MediaLabel>
       )}

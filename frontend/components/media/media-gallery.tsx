@@ -6,7 +6,7 @@ import { clamp } from '@/lib/zoom';
 import { openViewer } from '@/stores/viewer';
 import { layout } from '@/styles/primitives';
 import { colors, radii, space } from '@/styles/tokens';
-import { MediaImage } from './media-image';
+import { Thumbnail } from './media-image';
 import { VideoTile } from './video-tile';
 
 /** Width over height. A lone picture beyond these is cropped in the list, and whole in the viewer. */
@@ -31,14 +31,13 @@ function shapeOf({ width, height }: MediaRef, count: number): ViewStyle {
 }
 
 function Photo({ media, index }: { media: MediaRef[]; index: number }): ReactElement {
-  const { path, thumbPath, blurhash } = media[index]!;
   return (
     <Tap
       aria-label={media.length === 1 ? 'Open photo' : `Open photo ${index + 1} of ${media.length}`}
       onPress={() => openViewer(media, index)}
       style={[layout.fill, styles.tile]}
     >
-      <MediaImage path={thumbPath ?? path} blurhash={blurhash} style={StyleSheet.absoluteFill} />
+      <Thumbnail media={media[index]!} />
     </Tap>
   );
 }

@@ -2,13 +2,13 @@ import type { Notice } from '@student-social/contract/notifications';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CampusTag } from '@/components/campuses/campus-label';
+import { Age } from '@/components/ui/age';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Tag } from '@/components/ui/tag';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
-import { age } from '@/lib/format';
 import { actorNames, NOTICE_VERBS } from '@/lib/notice-words';
 import { layout } from '@/styles/primitives';
 import { borders, colors, radii, space } from '@/styles/tokens';
@@ -55,7 +55,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
           {unread && <Tag kind="accent" label="New" />}
           {latest && <CampusTag campusId={latest.campusId} />}
           <Text variant="caption" tone="muted">
-            {age(notice.createdAt)}
+            <Age time={notice.createdAt} />
           </Text>
         </View>
       </View>

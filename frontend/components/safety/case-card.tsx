@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MediaGallery } from '@/components/media/media-gallery';
 import { FoldedText } from '@/components/posts/folded-text';
+import { Age } from '@/components/ui/age';
 import { Button } from '@/components/ui/button';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { resolveCase } from '@/hooks/use-moderation';
-import { age, counted, labelOf } from '@/lib/format';
+import { counted, labelOf } from '@/lib/format';
 import { layout } from '@/styles/primitives';
 import { borders, colors, space } from '@/styles/tokens';
 
@@ -41,7 +42,8 @@ export function CaseCard({ item }: { item: ReportCase }): ReactElement {
             <Text variant="label" tone="teal">
               {labelOf(report.reason)}
             </Text>
-            {` · ${nameOf(report.reporter)} · ${age(report.createdAt)}`}
+            {` · ${nameOf(report.reporter)} · `}
+            <Age time={report.createdAt} />
           </Text>
           {report.note !== null && <Text>{report.note}</Text>}
           {/* It was edited between the first report and this one. */}

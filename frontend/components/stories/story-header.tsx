@@ -1,6 +1,7 @@
 import type { Story } from '@student-social/contract/stories';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Age } from '@/components/ui/age';
 import { Avatar } from '@/components/ui/avatar';
 import { IconButton } from '@/components/ui/icon-button';
 import { Tap } from '@/components/ui/tap';
@@ -9,7 +10,6 @@ import { useGo, useGoBack } from '@/hooks/use-go';
 import { useMe } from '@/hooks/use-me';
 import { blockAction, reportAction } from '@/hooks/use-safety';
 import { deleteStory } from '@/hooks/use-stories';
-import { age } from '@/lib/format';
 import { showMenu } from '@/stores/overlays';
 import { layout } from '@/styles/primitives';
 
@@ -45,7 +45,7 @@ export function StoryHeader({ story: { id, author, createdAt }, stopped, setStop
             {author.displayName}
           </Text>
           <Text variant="caption" tone="onTealMuted" numberOfLines={1}>
-            {age(createdAt)}
+            <Age time={createdAt} />
           </Text>
         </View>
       </Tap>

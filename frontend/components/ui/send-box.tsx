@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
 import { layout } from '@/styles/primitives';
 import { borders, colors, radii, sizes, space } from '@/styles/tokens';
@@ -15,10 +15,12 @@ function isPlainEnter({ nativeEvent }: TextInputKeyPressEvent): boolean {
 
 interface Props extends InputProps {
   onSend(): void;
+  /** A button before the input. */
+  leading?: ReactNode;
 }
 
 /** An input that grows with its text, and its Send button. */
-export function SendBox({ onSend, ...input }: Props): ReactElement {
+export function SendBox({ onSend, leading, ...input }: Props): ReactElement {
   function onKeyPress(event: TextInputKeyPressEvent): void {
     if (!isPlainEnter(event)) return;
     event.preventDefault();
@@ -27,6 +29,7 @@ export function SendBox({ onSend, ...input }: Props): ReactElement {
 
   return (
     <View style={styles.row}>
+      {leading}
       <Input
         placeholder={input.label}
         multiline
@@ -34,7 +37,14 @@ export function SendBox({ onSend, ...input }: Props): ReactElement {
         {...input}
         style={[layout.fill, styles.input]}
       />
-      <IconButton icon="send" color="tealDeep" label="Send" onPress={onSend} style={styles.send} />
+      <IconButton
+        icon="send"
+        color="tealDeep"
+        label="Send"
+        disabled={input.readOnly}
+        onPress={onSend}
+        style={styles.send}
+      />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { noteEventAnswered, noteEventSaved } from '@/services/event-cache';
 import { callApi } from '@/services/http';
 import { askToConfirm, showToast, type Question } from '@/stores/overlays';
 
-interface EventActions {
+interface EventChanges {
   /** `null` takes the answer back. It waits for the server, since a seat may be gone. */
   answer(id: string, kind: ResponseKind | null): Promise<void>;
   /** Asks first. */
@@ -39,6 +39,6 @@ async function cancel(id: string): Promise<void> {
     await callApi('POST /events/:id/cancel', { params: { id } }).then(noteEventSaved, showRefusal);
 }
 
-export function useEventActions(): EventActions {
+export function useEventChanges(): EventChanges {
   return { answer, cancel };
 }
