@@ -21,6 +21,14 @@ export function weekdayDate(time: string | Date): string {
   return `${new Date(time).toLocaleDateString('en-GB', { weekday: 'short' })} ${shortDate(time)}`;
 }
 
+/** "Today", "Yesterday", then "Wed 6 Jan". */
+export function dayName(time: string, now = new Date()): string {
+  const isDaysAgo = (days: number): boolean =>
+    new Date(time).toDateString() === new Date(now.getFullYear(), now.getMonth(), now.getDate() - days).toDateString();
+  if (isDaysAgo(0)) return 'Today';
+  return isDaysAgo(1) ? 'Yesterday' : weekdayDate(time);
+}
+
 /** "14:05". */
 export function clockTime(time: string | Date): string {
   return new Date(time).toLocaleTimeString('en-GB', { hour: '2-digit', minute: '2-digit' });

@@ -27,6 +27,19 @@
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
       }
+      /* Two rings, dark and light, so that one of them shows on any ground. */
+      [tabindex='0']:focus-visible,
+      a[href]:focus-visible {
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
+        box-shadow: 0 0 0 2px Canvas;
+      }
+      input {
+        text-overflow: ellipsis;
+      }
+      [role='heading']:focus {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -23,11 +23,13 @@ export interface MenuAction {
 
 interface Overlays {
   toast: Toast | null;
+  /** The page's host, then one for each open sheet. The last is in front, and draws the toast. */
+  toastHosts: string[];
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
   menu: { title: string; actions: MenuAction[]; onCancel?: () => void } | null;
 }
 
-export const useOverlayStore = create<Overlays>(() => ({ toast: null, question: null, menu: null }));
+export const useOverlayStore = create<Overlays>(() => ({ toast: null, toastHosts: [], question: null, menu: null }));
 
 export function showToast(message: string, action?: Toast['action']): void {
   useOverlayStore.setState({ toast: { message, action } });

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 import palette from './colors.json';
-import { textSize } from './text-size';
+import { TEXT_SCALE, textSize } from './text-size';
 
 /** In JSON, because the app config and the icon script read it too. */
 export const colors = palette;
@@ -45,3 +45,6 @@ export const typography = {
 
 /** For bars that cannot grow with the system font size. */
 export const FIXED_LABEL: TextStyle = { fontSize: 11, lineHeight: 14, fontWeight: '600' };
+
+/** The student's text size, as it was when the app started, is too large for words to share a line. */
+export const LARGE_TEXT = TEXT_SCALE >= 1.5;

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { APP_NAME } from '@/constants/app';
 import { useGo } from '@/hooks/use-go';
 import { layout } from '@/styles/primitives';
-import { colors, sizes, space } from '@/styles/tokens';
+import { colors, LARGE_TEXT, sizes, space } from '@/styles/tokens';
 
 const OFFERS: [IconName, string][] = [
   ['people-outline', 'Feed'],
@@ -33,7 +33,7 @@ export function WelcomeView(): ReactElement {
               {APP_NAME}
             </Text>
           </View>
-          <Text role="heading" variant="pageTitle" tone="surface" centred>
+          <Text role="heading" variant={LARGE_TEXT ? 'heading' : 'pageTitle'} tone="surface" centred>
             {'Every campus,\none conversation'}
           </Text>
           <Text tone="onTealMuted" centred>

@@ -26,7 +26,7 @@ export function ChatsView(): ReactElement {
         skeleton="row"
         renderItem={({ item }) => <ChatRow chat={item} />}
         ListHeaderComponent={
-          <Text role="heading" aria-level={2} variant="pageTitle" tone="teal" style={styles.title}>
+          <Text role="heading" aria-level={2} variant="heading" tone="teal" style={styles.title}>
             Chats
           </Text>
         }

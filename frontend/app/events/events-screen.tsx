@@ -7,7 +7,7 @@ import { DayChip } from '@/components/events/day-chip';
 import { EventSummary } from '@/components/events/event-summary';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
+import { Chip, ChipRow } from '@/components/ui/chip';
 import { FilterChips } from '@/components/ui/filter-chips';
 import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
@@ -19,7 +19,6 @@ import { usePaged } from '@/hooks/use-paged';
 import { usePlaceParam } from '@/hooks/use-place-param';
 import { EVERYWHERE, placeKey } from '@/lib/places';
 import type { ScreenProps } from '@/lib/screens';
-import { layout } from '@/styles/primitives';
 import { space } from '@/styles/tokens';
 
 interface Filters {
@@ -52,7 +51,7 @@ export function EventsView({ route }: ScreenProps<'Events'>): ReactElement {
       </Text>
       <View>
         <FilterChips values={EVENT_CATEGORIES} value={filters.category} onChange={(category) => narrow({ category })} />
-        <View style={layout.wrap}>
+        <ChipRow>
           <PlaceChip value={place} onChange={setPlace} />
           <DayChip value={filters.date} onChange={(date) => narrow({ date })} />
           <Chip
@@ -61,7 +60,7 @@ export function EventsView({ route }: ScreenProps<'Events'>): ReactElement {
             selected={filters.mine !== undefined}
             onPress={() => narrow({ mine: filters.mine ? undefined : 'true' })}
           />
-        </View>
+        </ChipRow>
       </View>
     </View>
   );

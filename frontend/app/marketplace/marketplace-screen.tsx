@@ -9,6 +9,7 @@ import { ListingTile, TILE_MARGIN } from '@/components/marketplace/listing-tile'
 import { PriceChip, type PriceRange } from '@/components/marketplace/price-chip';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { Button } from '@/components/ui/button';
+import { ChipRow } from '@/components/ui/chip';
 import { SearchBox } from '@/components/ui/field';
 import { FilterChips } from '@/components/ui/filter-chips';
 import { PagedList } from '@/components/ui/paged-list';
@@ -22,8 +23,7 @@ import { usePaged } from '@/hooks/use-paged';
 import { usePlaceParam } from '@/hooks/use-place-param';
 import { EVERYWHERE, placeKey } from '@/lib/places';
 import type { ScreenProps } from '@/lib/screens';
-import { layout } from '@/styles/primitives';
-import { space } from '@/styles/tokens';
+import { LARGE_TEXT, space } from '@/styles/tokens';
 
 const TILE_WIDTH = 180;
 
@@ -36,6 +36,7 @@ interface Filters {
 export function MarketplaceView({ route }: ScreenProps<'Marketplace'>): ReactElement {
   const go = useGo();
   const { width, gutter } = useColumn();
+  const columns = Math.max(2, Math.floor(width / TILE_WIDTH));
   const [place, setPlace] = usePlaceParam(route.params);
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState<Filters>({});
@@ -69,11 +70,11 @@ export function MarketplaceView({ route }: ScreenProps<'Marketplace'>): ReactEle
           value={filters.category}
           onChange={(category) => narrow({ category })}
         />
-        <View style={layout.wrap}>
+        <ChipRow>
           <PlaceChip value={place} onChange={setPlace} />
           <PriceChip value={price} onChange={(range) => narrow({ price: range })} />
           <ConditionChip value={filters.condition} onChange={(condition) => narrow({ condition })} />
-        </View>
+        </ChipRow>
       </View>
     </View>
   );
@@ -101,7 +102,7 @@ export function MarketplaceView({ route }: ScreenProps<'Marketplace'>): ReactEle
       <PagedList
         ref={listRef}
         list={list}
-        numColumns={Math.max(2, Math.floor(width / TILE_WIDTH))}
+        numColumns={LARGE_TEXT ? Math.ceil(columns / 2) : columns}
         renderItem={({ item }) => <ListingTile listing={item} />}
         ListHeaderComponent={header}
         ItemSeparatorComponent={null}

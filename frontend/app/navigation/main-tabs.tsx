@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { createRef, useEffect, useImperativeHandle, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { HomeView } from '@/app/feed/home-screen';
 import { CrashBoundary } from '@/components/shell/crash-boundary';
 import { LiveChats } from '@/components/shell/live-chats';
@@ -14,6 +15,8 @@ import type { TabParams } from '@/lib/screens';
 import { LaterScreen, loadLaterScreens } from './later';
 
 const Tab = createBottomTabNavigator<TabParams>();
+/** The capsule floats at the foot either way. In a page it comes first, or a keyboard would have an endless list to cross. */
+const TAB_BAR_ORDER = Platform.OS === 'web' ? 'top' : 'bottom';
 
 /** Tells a tab's lists that it was pressed, so that they scroll to their top. The rail is outside the navigator. */
 export const tabPress = createRef<(name: TabName) => void>();
@@ -50,7 +53,7 @@ export function MainTabs(): ReactElement {
       <Tab.Navigator
         backBehavior="history"
         tabBar={(props) => <Capsule {...props} />}
-        screenOptions={({ route }) => ({ headerShown: false, title: route.name })}
+        screenOptions={({ route }) => ({ headerShown: false, title: route.name, tabBarPosition: TAB_BAR_ORDER })}
         screenLayout={({ children }) => (
           <ScreenLayer>
             <CrashBoundary>{children}</CrashBoundary>

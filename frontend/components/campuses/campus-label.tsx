@@ -8,7 +8,7 @@ import { useGo } from '@/hooks/use-go';
 import { useMe } from '@/hooks/use-me';
 import { campusName } from '@/lib/campus-name';
 import { layout } from '@/styles/primitives';
-import { colors, radii, space } from '@/styles/tokens';
+import { colors, LARGE_TEXT, radii, space } from '@/styles/tokens';
 
 function useCampusText(campusId: string): { name: string; own: boolean; spoken: string } {
   const campus = useCampus(campusId);
@@ -23,7 +23,7 @@ export function CampusTag({ campusId }: { campusId: string }): ReactElement {
   return (
     <View style={[styles.tag, own && styles.own]}>
       {own && <Icon name="home" size="xs" color="tealDeep" />}
-      <Text variant="tag" tone="teal" numberOfLines={1} style={layout.shrink}>
+      <Text variant="tag" tone="teal" numberOfLines={LARGE_TEXT ? 2 : 1} style={layout.shrink}>
         {name}
       </Text>
     </View>
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: space.xxs,
-    borderRadius: radii.full,
+    borderRadius: radii.bubble,
     backgroundColor: colors.tag,
   },
   own: { backgroundColor: colors.coralTint },

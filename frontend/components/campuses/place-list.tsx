@@ -11,7 +11,7 @@ import { useCampusesQuery } from '@/hooks/use-campuses';
 import { counted } from '@/lib/format';
 import { optionMatches, placeKey, type PlaceKind, type PlaceOption } from '@/lib/places';
 import { layout } from '@/styles/primitives';
-import { colors, radii, sizes, space } from '@/styles/tokens';
+import { colors, LARGE_TEXT, radii, sizes, space } from '@/styles/tokens';
 
 const ICONS: Record<PlaceKind, IconName> = {
   all: 'globe-outline',
@@ -36,6 +36,14 @@ interface RowProps {
 
 function PlaceRow({ option, chosen, postsThisWeek, onPress }: RowProps): ReactElement {
   const posts = postsThisWeek && option.campuses.reduce((sum, { id }) => sum + (postsThisWeek[id] ?? 0), 0);
+  const count = posts !== undefined && (
+    <Text variant="tag" tone="muted" style={!LARGE_TEXT && styles.count}>
+      <Text variant="label" tone={posts > 0 ? 'teal' : 'muted'}>
+        {counted(posts, 'post')}
+      </Text>
+      {LARGE_TEXT ? ' this week' : '\nthis week'}
+    </Text>
+  );
   return (
     <Tap
       aria-current={chosen}
@@ -49,15 +57,9 @@ function PlaceRow({ option, chosen, postsThisWeek, onPress }: RowProps): ReactEl
         <Text variant="caption" tone="muted">
           {option.detail}
         </Text>
+        {LARGE_TEXT && count}
       </View>
-      {posts !== undefined && (
-        <Text variant="tag" tone="muted" style={styles.count}>
-          <Text variant="label" tone={posts > 0 ? 'teal' : 'muted'}>
-            {counted(posts, 'post')}
-          </Text>
-          {'\nthis week'}
-        </Text>
-      )}
+      {!LARGE_TEXT && count}
     </Tap>
   );
 }

@@ -7,7 +7,7 @@ import { EmptyState, ErrorState, Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useThread } from '@/hooks/use-chats';
 import { useColumn } from '@/hooks/use-layout';
-import { shortDate } from '@/lib/format';
+import { dayName } from '@/lib/format';
 import type { ThreadRow } from '@/lib/thread';
 import { space } from '@/styles/tokens';
 import { StoredMessage } from './stored-message';
@@ -25,7 +25,7 @@ function Row({ row, chat }: { row: ThreadRow; chat: Chat }): ReactElement {
   if (row.kind === 'queued') return <UnsentMessage queued={row.queued} chat={chat} />;
   return (
     <Text variant="tag" tone="muted" centred style={styles.day}>
-      {shortDate(row.time)}
+      {dayName(row.time)}
     </Text>
   );
 }

@@ -69,7 +69,7 @@ export function EventSummary({ event }: { event: CampusEvent }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  cover: { width: '100%', height: 148, backgroundColor: colors.tag },
+  cover: { width: '100%', aspectRatio: 2.4, backgroundColor: colors.tag },
   body: { gap: space.md, padding: space.lg, paddingBottom: space.md },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   leaf: { minWidth: sizes.avatar.lg, padding: space.sm, borderRadius: radii.lg, backgroundColor: colors.teal },

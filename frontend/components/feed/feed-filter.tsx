@@ -33,6 +33,7 @@ export function FeedFilter({ value, onChange }: Props): ReactElement {
 
   const own = value.campusId === campusId ? 'own' : undefined;
   const half = placeKey(value) === '' ? 'all' : own;
+  const labelled = width >= LABELLED_FROM;
   const ink = half ? 'teal' : 'surface';
 
   return (
@@ -45,15 +46,15 @@ export function FeedFilter({ value, onChange }: Props): ReactElement {
         ]}
         value={half}
         onChange={(chosen) => onChange(chosen === 'own' ? { campusId } : EVERYWHERE)}
-        style={[styles.switch, wide && styles.wideSwitch]}
+        style={labelled ? [styles.switch, wide && styles.wideSwitch] : layout.fill}
       />
       <Tap
         aria-label={half ? 'Other places' : `Other places: ${name}`}
         onPress={() => setChoosing(true)}
-        style={[styles.other, !half && styles.otherChosen]}
+        style={[styles.other, labelled && layout.grow, !half && styles.otherChosen]}
       >
         <Icon name={half ? 'location-outline' : 'location'} color={ink} />
-        {width >= LABELLED_FROM && (
+        {labelled && (
           <Text variant="label" tone={ink} numberOfLines={1} style={layout.shrink}>
             {half ? 'Places' : name}
           </Text>
@@ -69,7 +70,6 @@ const styles = StyleSheet.create({
   switch: { flexShrink: 1, flexBasis: textSize(SWITCH_WIDTH) },
   wideSwitch: { flexGrow: 1 },
   other: {
-    flexGrow: 1,
     flexBasis: sizes.target,
     flexDirection: 'row',
     alignItems: 'center',

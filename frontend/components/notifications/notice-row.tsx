@@ -52,11 +52,13 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
           </Text>
         )}
         <View style={[layout.wrap, styles.facts]}>
-          {unread && <Tag kind="accent" label="New" />}
           {latest && <CampusTag campusId={latest.campusId} />}
-          <Text variant="caption" tone="muted">
-            <Age time={notice.createdAt} />
-          </Text>
+          <View style={layout.row}>
+            {unread && <Tag kind="accent" label="New" />}
+            <Text variant="caption" tone="muted">
+              <Age time={notice.createdAt} />
+            </Text>
+          </View>
         </View>
       </View>
     </Tap>

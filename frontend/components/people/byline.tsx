@@ -7,7 +7,7 @@ import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
 import { layout } from '@/styles/primitives';
-import { space } from '@/styles/tokens';
+import { LARGE_TEXT, space } from '@/styles/tokens';
 
 interface Props {
   person: Person;
@@ -29,9 +29,9 @@ export function Byline({ person, campusId = person.campusId, note, children }: P
         <Avatar person={person} />
       </Tap>
       <View style={layout.fill}>
-        <View style={layout.row}>
+        <View style={LARGE_TEXT ? layout.wrap : layout.row}>
           <Tap role="link" onPress={openProfile} style={styles.name}>
-            <Text variant="strong" numberOfLines={1}>
+            <Text variant="strong" numberOfLines={LARGE_TEXT ? 2 : 1}>
               {person.displayName}
             </Text>
           </Tap>

@@ -4,18 +4,42 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useOnline } from '@/hooks/use-online';
 import { layout } from '@/styles/primitives';
-import { colors, space } from '@/styles/tokens';
+import { colors, radii, space } from '@/styles/tokens';
 
+/** Lies across the header's lower edge and takes no room, so a connection that comes and goes moves nothing. */
 export function OfflineBanner(): ReactElement | null {
   if (useOnline()) return null;
   return (
-    <View role="status" style={[layout.row, layout.centre, styles.banner]}>
-      <Icon name="cloud-offline-outline" size="sm" color="tealDeep" />
-      <Text variant="label" tone="tealDeep">
-        {"You're offline"}
-      </Text>
+    <View role="status" style={styles.edge}>
+      <View style={[layout.centre, styles.place]}>
+        <View style={styles.line} />
+        <View style={[layout.row, styles.pill]}>
+          <Icon name="cloud-offline-outline" size="sm" color="tealDeep" />
+          <Text variant="tag" tone="tealDeep">
+            {"You're offline"}
+          </Text>
+        </View>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingVertical: space.xs, backgroundColor: colors.coral } });
+const styles = StyleSheet.create({
+  edge: { zIndex: 3, height: 1, marginTop: -1, pointerEvents: 'none' },
+  place: { position: 'absolute', left: 0, right: 0, top: -space.xxl, height: 2 * space.xxl },
+  line: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: space.xxl - space.xxs,
+    height: space.xs,
+    backgroundColor: colors.coral,
+  },
+  pill: {
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xxs,
+    borderRadius: radii.full,
+    backgroundColor: colors.coral,
+  },
+});

@@ -70,6 +70,7 @@ export function TabBar({ shape, active, onPress }: Props): ReactElement {
 const styles = StyleSheet.create({
   capsule: {
     position: 'absolute',
+    zIndex: 1,
     left: sizes.tabBarInset,
     right: sizes.tabBarInset,
     bottom: sizes.tabBarInset,

@@ -1,10 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
-import { useOverlayStore } from '@/stores/overlays';
+import { useOverlayStore, type Toast } from '@/stores/overlays';
 import { layout } from '@/styles/primitives';
 import { colors, radii, shadows, sizes, space } from '@/styles/tokens';
 
@@ -14,8 +14,19 @@ function dismiss(): void {
   useOverlayStore.setState({ toast: null });
 }
 
+function useToastWhileInFront(): Toast | null {
+  const id = useId();
+  useEffect(() => {
+    useOverlayStore.setState(({ toastHosts }) => ({ toastHosts: [...toastHosts, id] }));
+    return () =>
+      useOverlayStore.setState(({ toastHosts }) => ({ toastHosts: toastHosts.filter((host) => host !== id) }));
+  }, [id]);
+  return useOverlayStore(({ toast, toastHosts }) => (toastHosts[toastHosts.length - 1] === id ? toast : null));
+}
+
+/** Draws `showToast`. A modal covers everything outside it, so each sheet has a host of its own. */
 export function ToastHost(): ReactElement {
-  const toast = useOverlayStore((state) => state.toast);
+  const toast = useToastWhileInFront();
   const bottom =
     Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + sizes.tabBar + sizes.tabBarInset + space.md;
 

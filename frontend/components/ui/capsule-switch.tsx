@@ -43,9 +43,11 @@ export function CapsuleSwitch<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', backgroundColor: colors.tealTrack, borderRadius: radii.sheet },
+  // The halves stack when large text leaves no room for both.
+  track: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.tealTrack, borderRadius: radii.sheet },
   half: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     paddingHorizontal: space.sm,
     borderRadius: radii.sheet,
     borderWidth: 3,

@@ -109,7 +109,7 @@ export function SearchBox({ label, value, onChangeText, ...props }: InputProps):
         {...props}
         value={value}
         onChangeText={onChangeText}
-        style={styles.search}
+        style={[styles.search, Boolean(value) && styles.beforeTrailing]}
       />
       <View style={[styles.leading, layout.centre]}>
         <Icon name="search" color="muted" />
@@ -138,7 +138,7 @@ export const fieldStyles = StyleSheet.create({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.surface,
   },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 });
 
 const styles = StyleSheet.create({
@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
   text: { fontSize: typography.body.fontSize, color: colors.text, outlineColor: colors.teal },
   tall: { minHeight: 112, paddingVertical: space.md, textAlignVertical: 'top' },
   count: { alignSelf: 'flex-end' },
-  search: { paddingHorizontal: sizes.target, borderRadius: radii.full },
+  search: { paddingLeft: sizes.target, borderRadius: radii.full },
   leading: { position: 'absolute', top: 0, bottom: 0, left: space.xxs, width: sizes.target, pointerEvents: 'none' },
   trailing: { position: 'absolute', top: 0, bottom: 0, right: space.xxs, justifyContent: 'center' },
   beforeTrailing: { paddingRight: sizes.target },

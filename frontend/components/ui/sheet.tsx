@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastHost } from '@/components/shell/toast-host';
 import { useIsWide } from '@/hooks/use-layout';
 import { layout } from '@/styles/primitives';
 import { colors, radii, sizes, space } from '@/styles/tokens';
@@ -26,6 +27,7 @@ export function Scrim({ label, visible, onClose, onDismiss, centred, children }:
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, centred && styles.centred, { paddingTop: top }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         {children}
+        <ToastHost />
       </KeyboardAvoidingView>
     </Overlay>
   );
@@ -47,7 +49,7 @@ export function Sheet({ title, tall, children, ...scrim }: SheetProps): ReactEle
         {!wide && <View style={styles.handle} />}
         <View style={layout.row}>
           <View style={layout.fill}>
-            <SectionTitle>{title}</SectionTitle>
+            <SectionTitle numberOfLines={2}>{title}</SectionTitle>
           </View>
           <IconButton icon="close" label="Close" onPress={scrim.onClose} />
         </View>

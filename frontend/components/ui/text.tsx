@@ -15,12 +15,8 @@ export function Text({ variant = 'body', tone = 'text', centred, style, ...props
   return <NativeText {...props} style={[variants[variant], tones[tone], centred && styles.centred, style]} />;
 }
 
-export function SectionTitle({ children }: { children: string }): ReactElement {
-  return (
-    <Text role="heading" aria-level={2} variant="title" tone="teal">
-      {children}
-    </Text>
-  );
+export function SectionTitle(props: Pick<TextProps, 'numberOfLines'> & { children: string }): ReactElement {
+  return <Text role="heading" aria-level={2} variant="title" tone="teal" {...props} />;
 }
 
 const variants = StyleSheet.create({ ...typography });
