@@ -117,7 +117,8 @@ test('a student signs in, posts, filters, reads, reacts, comments and saves by k
     await activate(button(page, 'Save'));
     await expect(button(page, 'Unsave')).toBeFocused();
     await activate(tab(page, 'Profile'), 'Shift+Tab');
-    await activate(tab(page, 'Saved'));
+    await tabTo(tab(page, 'Saved'));
+    await page.keyboard.press('Space');
     await expect(textOn(page, /Exam tip/).first()).toBeVisible();
     await expect(tab(page, 'Saved')).toBeFocused();
   });

@@ -32,7 +32,7 @@
       a[href]:focus-visible {
         outline: 2px solid CanvasText;
         outline-offset: -2px;
-        box-shadow: 0 0 0 2px Canvas;
+        box-shadow: inset 0 0 0 4px Canvas;
       }
       input {
         text-overflow: ellipsis;

@@ -23,7 +23,7 @@ export interface MenuAction {
 
 interface Overlays {
   toast: Toast | null;
-  /** The page's host, then one for each open sheet. The last is in front, and draws the toast. */
+  /** The page's host, then one for each open modal. The last is in front, and draws the toast. */
   toastHosts: string[];
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
   menu: { title: string; actions: MenuAction[]; onCancel?: () => void } | null;

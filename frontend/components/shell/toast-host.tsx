@@ -24,7 +24,7 @@ function useToastWhileInFront(): Toast | null {
   return useOverlayStore(({ toast, toastHosts }) => (toastHosts[toastHosts.length - 1] === id ? toast : null));
 }
 
-/** Draws `showToast`. A modal covers everything outside it, so each sheet has a host of its own. */
+/** Draws `showToast`. A modal covers everything outside it, so each has a host of its own. */
 export function ToastHost(): ReactElement {
   const toast = useToastWhileInFront();
   const bottom =

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastHost } from '@/components/shell/toast-host';
 import { useIsWide } from '@/hooks/use-layout';
 import { layout } from '@/styles/primitives';
 import { colors, radii, sizes, space } from '@/styles/tokens';
@@ -27,7 +26,6 @@ export function Scrim({ label, visible, onClose, onDismiss, centred, children }:
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, centred && styles.centred, { paddingTop: top }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         {children}
-        <ToastHost />
       </KeyboardAvoidingView>
     </Overlay>
   );

@@ -36,7 +36,10 @@ export function EmptyState({ icon, title, message, children }: EmptyProps): Reac
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
-  if (failedWith(error, 'not_found', 'forbidden')) return <EmptyState icon="eye-off-outline" title={error.message} />;
+  if (failedWith(error, 'not_found', 'forbidden')) {
+    const reason = error.code === 'not_found' ? 'It may have been removed, or the link may be out of date.' : undefined;
+    return <EmptyState icon="eye-off-outline" title={error.message} message={reason} />;
+  }
   return (
     <EmptyState icon="cloud-offline-outline" title="This didn't load" message={messageOf(error)}>
       <Button kind="outline" icon="refresh" label="Retry" onPress={onRetry} />
