@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql, type Placeholder } from 'drizzle-orm';
 import type { Context } from './context.ts';
+import { batched } from './db/batched.ts';
 import { preparedOnce } from './db/prepared.ts';
 import { profiles, sessions, users } from './db/schema/index.ts';
 import { sessionRoom, userRoom } from './realtime/rooms.ts';
@@ -28,19 +29,28 @@ export async function startSession(ctx: Context, userId: string): Promise<string
   return token;
 }
 
-const accountQuery = preparedOnce((db) =>
-  db
-    .select({ id: users.id, email: users.email, campusId: profiles.campusId })
+const accountsQuery = preparedOnce((db) => {
+  const account = db
+    .select({ key: sessions.tokenHash, id: users.id, email: users.email, campusId: profiles.campusId })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(profiles, eq(profiles.id, users.id))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('sessionId')), eq(users.status, 'active')))
-    .prepare('account_by_session'),
-);
+    .where(and(eq(sessions.tokenHash, sql`wanted`), eq(users.status, 'active')))
+    // With this limit, and the list's length out of the planner's sight, one plan of index lookups serves every batch.
+    .limit(sql`1` as unknown as Placeholder)
+    .as('account');
+  return db
+    .select({ key: account.key, id: account.id, email: account.email, campusId: account.campusId })
+    .from(sql`unnest((select ${sql.placeholder('keys')}::text[])) wanted`)
+    .crossJoinLateral(account)
+    .prepare('accounts_by_session');
+});
+
+const accountOfSession = batched((db, keys) => accountsQuery(db).execute({ keys }));
 
 export async function accountFor(ctx: Context, token: string): Promise<Account | undefined> {
   const sessionId = hashToken(token);
-  const [row] = await accountQuery(ctx.db).execute({ sessionId });
+  const row = await accountOfSession(ctx.db, sessionId);
   return (
     row && {
       id: row.id,

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { REQUEST_LIMITS } from '@student-social/contract/limits';
 import { API_PREFIX } from '@student-social/contract/session';
 import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Context } from '../context.ts';
 import { FEATURES } from '../features.ts';
 import { replyWithError } from './error-replies.ts';
 import { parseJsonBodies } from './json-body.ts';
+import { compressText, serializeBySchema } from './json-replies.ts';
 import { createRouter } from './router.ts';
 import { serveWebApp } from './web-app.ts';
 
@@ -56,21 +56,22 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
   });
   parseJsonBodies(app);
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializeBySchema);
   app.setErrorHandler(replyWithError);
 
   const connectSrc = [...CONTENT_POLICY.connectSrc, ...(sentryDsn ? [new URL(sentryDsn).origin] : [])];
-  await app.register(helmet, {
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: { ...CONTENT_POLICY, connectSrc } },
     strictTransportSecurity: ctx.config.production,
   });
+  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await app.register(cookie);
   await serveApiDocs(app);
   await serveWebApp(app, sentryDsn);
 
   await app.register(
     async (api) => {
-      await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+      api.addHook('onSend', compressText);
       api.addHook('onRequest', (request, reply, done) => {
         reply.header('cache-control', 'no-store').header('x-request-id', request.id);
         done();

@@ -33,11 +33,21 @@ export function selectPosts(db: Queryable, viewerId: ViewerId) {
 
 export type PostRow = Awaited<ReturnType<typeof selectPosts>>[number];
 
+/** Field by field, because spreading a row that Drizzle built is slow enough to show in the feed. */
 export function toPost(viewer: Viewer, row: PostRow): PostOrRemoved {
   return unlessHidden(viewer, {
-    ...row,
+    id: row.id,
     authorId: row.author.id,
     author: toPerson(row.author),
+    campusId: row.campusId,
+    text: row.text,
+    media: row.media,
+    reactionCounts: row.reactionCounts,
+    commentCount: row.commentCount,
+    campusReach: row.campusReach,
+    myReaction: row.myReaction,
+    saved: row.saved,
+    status: row.status,
     createdAt: row.createdAt.toISOString(),
   });
 }
