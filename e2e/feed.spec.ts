@@ -79,7 +79,7 @@ test('the feed keeps its place through other screens, tabs and filters', async (
   await button(page, 'My campus').click();
   await expect(page).toHaveURL('/?campusId=unam-main');
   await expect(card(page, 'Post 2')).toBeInViewport();
-  await expect(page.getByTestId('post-card').filter({ hasText: 'NUST' })).toHaveCount(0);
+  await expect(shown(page.getByTestId('post-card')).filter({ hasText: 'NUST' })).toHaveCount(0);
   await scrollTo(page, 20);
   const place20 = await placeOf(page, 'Post 20');
 

@@ -3,12 +3,15 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import colors from '../frontend/styles/colors.json' with { type: 'json' };
 import { writeIconSubset } from './icon-subset.ts';
 import { writeServiceWorker } from './service-worker.ts';
 import { filesIn, FRONTEND, ROOT, runExpo } from './tools.ts';
 
 const OUTPUT = path.join(ROOT, 'dist/web');
 const STAMP = path.join(ROOT, 'dist/web.stamp');
+/** As `Splash` draws it. */
+const SPLASH_MARK_PX = 72;
 const NOT_SOURCE = /^(\.|node_modules$|generated$|testing$|android$|ios$)|\.test\.tsx?$/;
 
 async function fingerprint(files: string[]): Promise<string> {
@@ -21,6 +24,13 @@ async function precompress(file: string): Promise<void> {
   const bytes = await readFile(file);
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
+}
+
+/** Shows the app's splash screen while its script is still on its way. */
+async function addSplash(page: string): Promise<void> {
+  const mark = await readFile(path.join(FRONTEND, 'assets/mark.svg'), 'base64');
+  const splash = `#root:empty { background: ${colors.teal} url(data:image/svg+xml;base64,${mark}) center / ${SPLASH_MARK_PX}px no-repeat; }`;
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</style>', `${splash}</style>`));
 }
 
 /** Exports the web app, unless nothing that it is made from has changed. */
@@ -41,6 +51,7 @@ export async function buildWeb(): Promise<void> {
     path.join(FRONTEND, 'generated'),
   );
   await runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT], { NODE_ENV: 'production' });
+  await addSplash(path.join(OUTPUT, 'index.html'));
   await writeServiceWorker(OUTPUT);
   await Promise.all((await filesIn(OUTPUT)).filter((file) => /\.(js|html|ttf|ico)$/.test(file)).map(precompress));
   await writeFile(STAMP, wanted);

@@ -29,11 +29,10 @@ export async function writeServiceWorker(webDir: string): Promise<void> {
     runtimeCaching: [
       {
         urlPattern: /\/media\/.+\.small\.webp$/,
-        // The server is asked first, because it decides who may still see a picture.
-        handler: 'NetworkFirst',
+        // An address always means the same picture, and only a record that the student may see names it.
+        handler: 'CacheFirst',
         options: {
           cacheName: offline.pictureCache,
-          networkTimeoutSeconds: 3,
           expiration: { maxEntries: 400, purgeOnQuotaError: true },
         },
       },

@@ -10,6 +10,7 @@ import { migrateToLatest } from './db/migrations.ts';
 import { prepareDataFolder } from './disk.ts';
 import { FEATURES } from './features.ts';
 import { buildApp } from './http/app.ts';
+import { cookieNameOf } from './http/credentials.ts';
 import { finishRequests, listen } from './http/listening.ts';
 import { honourForwardedHost } from './http/proxy.ts';
 import { JobQueue } from './jobs/queue.ts';
@@ -55,7 +56,7 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
       io: new SocketServer({ serveClient: false }),
       jobs: new JobQueue(pool, log),
       limiter: new RateLimiter(pool),
-      cookieName: `session_${installationId.slice(-12)}`,
+      cookieName: cookieNameOf(installationId),
     };
     closers.push(async () => {
       await ctx.jobs.stop();

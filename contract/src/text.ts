@@ -21,7 +21,9 @@ export function countCharacters(text: string): number {
   return countGraphemes(cleanText(text));
 }
 
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
 /** 2000 becomes "2,000". */
 export function formatCount(count: number): string {
-  return count.toLocaleString('en-US');
+  return COUNT_FORMAT.format(count);
 }

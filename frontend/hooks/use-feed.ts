@@ -38,7 +38,7 @@ const onCacheChange = (listener: () => void): (() => void) => queryClient.getQue
 export function useFeed(query: Place & { limit?: number }, { active, isAtTop, goToTop }: Options): Feed {
   const queryKey = queryKeyOf('GET /posts', { query });
   const list = usePaged('GET /posts', { query }, { enabled: ({ state }) => state.data === undefined });
-  const newPosts = useNewPosts(query, list.items, active);
+  const newPosts = useNewPosts(query, list.items, active && !list.loading);
   const campuses = useCampuses();
   const online = useOnline();
   const [refreshing, setRefreshing] = useState(false);

@@ -9,8 +9,8 @@ import { useSocketEvent } from './use-socket-event';
 const ROW = 'GET /stories/authors';
 
 /** A new story only marks the row as out of date. It is read when the student refreshes Home, or comes back to it. */
-export function useStoryRow(place: Place): Paged<StoryAuthor> {
-  const list = usePaged(ROW, { query: place }, { staleTime: AGED_AFTER_MS });
+export function useStoryRow(place: Place, shown = true): Paged<StoryAuthor> {
+  const list = usePaged(ROW, { query: place }, { staleTime: AGED_AFTER_MS, enabled: shown });
   useFreshOnceAged(ROW);
   useSocketEvent(
     'story:new',

@@ -1,11 +1,24 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import type { DehydrateOptions, QueryCacheNotifyEvent } from '@tanstack/react-query';
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { fitCache } from '@/lib/fit-cache';
 import { accountStorage, onAccountChange } from './account-storage';
 import { CACHE_LIFETIME, queryClient } from './query-client';
 
 /** Raise this when a reply changes shape: a stored cache of another version is dropped. */
 const CACHE_VERSION = '1';
+
+/** Storing blocks the screen for a moment, so it follows a tap's response, and takes a burst of changes at once. */
+const STORE_AFTER_MS = 200;
+
+const dehydrateOptions: DehydrateOptions = {
+  shouldDehydrateQuery: ({ state }) => state.data !== undefined,
+  shouldDehydrateMutation: () => false,
+};
+
+function changesData(event: QueryCacheNotifyEvent): boolean {
+  return event.type === 'removed' || (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
+}
 
 /** Keeps the query cache on the device for whoever is signed in. */
 export function storeCachePerAccount(): void {
@@ -24,16 +37,18 @@ export function storeCachePerAccount(): void {
 
       await persistQueryClientRestore({ ...options, maxAge: CACHE_LIFETIME }).catch(() => undefined);
       await queryClient.invalidateQueries({ refetchType: 'none' });
-      const unsubscribe = persistQueryClientSubscribe({
-        ...options,
-        dehydrateOptions: {
-          shouldDehydrateQuery: ({ state }) => state.data !== undefined,
-          shouldDehydrateMutation: () => false,
-        },
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+        if (!changesData(event)) return;
+        timer ??= setTimeout(() => {
+          timer = undefined;
+          void persistQueryClientSave({ ...options, dehydrateOptions });
+        }, STORE_AFTER_MS);
       });
       stopStoring = () => {
         open = false;
         unsubscribe();
+        clearTimeout(timer);
       };
     },
     close() {

@@ -8,6 +8,10 @@ import { accountFor, type Account } from '../sessions.ts';
 
 const COOKIE_SECONDS = 400 * 24 * 3600;
 
+export function cookieNameOf(installationId: string): string {
+  return `session_${installationId.slice(-12)}`;
+}
+
 export function sessionCookieOptions({ config }: Context): CookieSerializeOptions {
   return { path: '/', httpOnly: true, sameSite: 'strict', secure: config.production, maxAge: COOKIE_SECONDS };
 }

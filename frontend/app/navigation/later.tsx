@@ -1,6 +1,7 @@
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ComponentType, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { create } from 'zustand';
+import { Page } from '@/components/shell/screen';
 import { ErrorState } from '@/components/ui/states';
 import { useOnline } from '@/hooks/use-online';
 import { unreachable } from '@/lib/api-error';
@@ -41,4 +42,10 @@ export function LaterScreen(props: { route: { name: string } }): ReactElement {
       )}
     </View>
   );
+}
+
+/** A tab is costly to draw for the first time, so the tab bar answers the tap over an empty page, and the tab follows. */
+export function LaterTab(props: { route: { name: string } }): ReactElement {
+  const answered = useDeferredValue(true, false);
+  return answered ? <LaterScreen {...props} /> : <Page header={null}>{null}</Page>;
 }

@@ -1,18 +1,18 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { createRef, useEffect, useImperativeHandle, type ReactElement } from 'react';
+import { createRef, useImperativeHandle, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { HomeView } from '@/app/feed/home-screen';
 import { CrashBoundary } from '@/components/shell/crash-boundary';
 import { LiveChats } from '@/components/shell/live-chats';
 import { ScreenLayer } from '@/components/shell/screen-layer';
 import { TabBar, type TabName } from '@/components/shell/tab-bar';
-import { AFTER_FIRST_CARDS_MS } from '@/constants/app';
+import { useAfterFirstCards } from '@/hooks/use-after-first-cards';
 import { useLiveBadges } from '@/hooks/use-badges';
 import { useCommentResending } from '@/hooks/use-comment-resending';
 import { useIsWide } from '@/hooks/use-layout';
 import { useOfflineCopy } from '@/hooks/use-offline-copy';
 import type { TabParams } from '@/lib/screens';
-import { LaterScreen, loadLaterScreens } from './later';
+import { LaterTab, loadLaterScreens } from './later';
 
 const Tab = createBottomTabNavigator<TabParams>();
 /** The capsule floats at the foot either way. In a page it comes first, or a keyboard would have an endless list to cross. */
@@ -42,10 +42,7 @@ export function MainTabs(): ReactElement {
   useLiveBadges();
   useCommentResending();
   useOfflineCopy();
-  useEffect(() => {
-    const timer = setTimeout(loadLaterScreens, AFTER_FIRST_CARDS_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useAfterFirstCards(loadLaterScreens);
 
   return (
     <>
@@ -61,10 +58,10 @@ export function MainTabs(): ReactElement {
         )}
       >
         <Tab.Screen name="Home" component={HomeView} />
-        <Tab.Screen name="Events" component={LaterScreen} />
-        <Tab.Screen name="Marketplace" component={LaterScreen} />
-        <Tab.Screen name="Chats" component={LaterScreen} />
-        <Tab.Screen name="Profile" component={LaterScreen} />
+        <Tab.Screen name="Events" component={LaterTab} />
+        <Tab.Screen name="Marketplace" component={LaterTab} />
+        <Tab.Screen name="Chats" component={LaterTab} />
+        <Tab.Screen name="Profile" component={LaterTab} />
       </Tab.Navigator>
     </>
   );

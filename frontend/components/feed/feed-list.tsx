@@ -39,12 +39,15 @@ interface Props {
   query: Place & { limit?: number };
   /** A list that is not active waits unseen, and keeps its pages and position. */
   active: boolean;
+  /** Its cards stay drawn while it waits. */
+  keepsCards?: boolean;
   header: ReactNode;
   onWiden(place: Place): void;
 }
 
 /** The live posts of one place. It fills its parent. */
-export function FeedList({ query, active, header, onWiden }: Props): ReactElement {
+export function FeedList({ query, active, keepsCards, header, onWiden }: Props): ReactElement {
+  const parked = !active && !keepsCards;
   const list = useRef<FlashListRef<PostOrRemoved>>(null);
   const isAtTop = (): boolean => (list.current?.getAbsoluteLastScrollOffset() ?? 0) < sizes.target;
   const goToTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -67,18 +70,18 @@ export function FeedList({ query, active, header, onWiden }: Props): ReactElemen
         scrollsToTop={active}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <Parkable parked={!active}>
+          <Parkable parked={parked}>
             {header}
             <FeedHeading place={query} feed={feed} />
           </Parkable>
         }
         renderItem={({ item }) => (
-          <Parkable parked={!active}>
+          <Parkable parked={parked}>
             <PostCard post={item} />
           </Parkable>
         )}
         empty={
-          <Parkable parked={!active}>
+          <Parkable parked={parked}>
             <QuietFeed place={query} onWiden={onWiden} />
           </Parkable>
         }

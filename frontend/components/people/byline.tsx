@@ -20,7 +20,7 @@ interface Props {
 }
 
 /** Who something is from. The face and name open their profile, and the campus its page. */
-export function Byline({ person, campusId = person.campusId, note, children }: Props): ReactElement {
+export function Byline({ person, campusId, note, children }: Props): ReactElement {
   const go = useGo();
   const openProfile = (): void => go.navigate('Student', { handle: person.handle });
   return (
@@ -41,7 +41,7 @@ export function Byline({ person, campusId = person.campusId, note, children }: P
             </Text>
           )}
         </View>
-        <CampusLabel campusId={campusId} />
+        <CampusLabel campusId={campusId ?? person.campusId} />
       </View>
       {children}
     </View>

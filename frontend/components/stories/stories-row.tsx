@@ -49,9 +49,9 @@ function AuthorBubble({ author, onPress }: { author: StoryAuthor; onPress(): voi
 }
 
 /** The top of Home. Its height never changes. One request. */
-export function StoriesRow({ place }: { place: Place }): ReactElement {
+export function StoriesRow({ place, shown = true }: { place: Place; shown?: boolean }): ReactElement {
   const go = useGo();
-  const list = useStoryRow(place);
+  const list = useStoryRow(place, shown);
   const authors = list.items;
 
   function open(authorId: string): void {
