@@ -325,7 +325,7 @@ CREATE UNIQUE INDEX "events_client" ON "events" USING btree ("organiser_id","cli
 CREATE INDEX "listings_newest" ON "listings" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_campus" ON "listings" USING btree ("campus_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_category" ON "listings" USING btree ("category","created_at","id");--> statement-breakpoint
-CREATE INDEX "listings_seller" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_seller" ON "listings" USING btree ("seller_id","created_at","id","status","hidden");--> statement-breakpoint
 CREATE INDEX "listings_price" ON "listings" USING btree ("price_cents");--> statement-breakpoint
 CREATE INDEX "listings_search" ON "listings" USING gin ("search");--> statement-breakpoint
 CREATE UNIQUE INDEX "listings_client" ON "listings" USING btree ("seller_id","client_id");--> statement-breakpoint
@@ -334,13 +334,13 @@ CREATE INDEX "uploads_owner" ON "uploads" USING btree ("owner_id");--> statement
 CREATE INDEX "uploads_processing" ON "uploads" USING btree ("id") WHERE "uploads"."status" = 'processing';--> statement-breakpoint
 CREATE INDEX "notifications_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
-CREATE INDEX "notifications_target" ON "notifications" USING btree ("target_id","user_id");--> statement-breakpoint
+CREATE INDEX "notifications_target" ON "notifications" USING btree ("target_id","user_id","kind","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_actor" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "notifications_comment" ON "notifications" USING btree ("comment_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("actor_id","target_id","user_id") WHERE "notifications"."comment_id" is null;--> statement-breakpoint
 CREATE INDEX "posts_newest" ON "posts" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_campus" ON "posts" USING btree ("campus_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "posts_author" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_author" ON "posts" USING btree ("author_id","created_at","id","status");--> statement-breakpoint
 CREATE UNIQUE INDEX "posts_client" ON "posts" USING btree ("author_id","client_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "decisions_newest" ON "decisions" USING btree ("created_at","id");--> statement-breakpoint

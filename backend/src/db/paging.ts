@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@student-social/contract/common';
-import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { asc, desc, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { NIL } from 'uuid';
 import { z } from 'zod';
 import { invalidField } from '../errors.ts';
 
@@ -50,4 +51,19 @@ export function keyset(
     orderBy: [direction(time), direction(id)],
     limit: limit + 1,
   };
+}
+
+/**
+ * A page's bounds in a prepared query that lists the newest first. Fill them with `pageValues`.
+ * Behind a subquery the planner cannot see the limit, so it keeps one plan, and prefers reading in an index's order.
+ */
+export const preparedPage = {
+  time: sql`${sql.placeholder('time')}::timestamptz`,
+  id: sql`${sql.placeholder('id')}::uuid`,
+  limit: sql`(select ${sql.placeholder('limit')}::int)` as SQL & Placeholder,
+};
+
+export function pageValues({ cursor, limit }: PageQuery): { time: Date | 'infinity'; id: string; limit: number } {
+  const [time, id] = cursor ? decodeCursor(cursor) : (['infinity', NIL] as const);
+  return { time, id, limit: limit + 1 };
 }

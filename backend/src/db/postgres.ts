@@ -2,6 +2,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../errors.ts';
 import type { Connection, Session } from './database.ts';
+import { PLANNER_SETTINGS } from './planning.ts';
 
 const SETUP_LOCK = 1;
 
@@ -31,8 +32,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Connection
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
-    // Compiling a query takes far longer than any of ours runs.
-    onConnect: (client) => client.query('set jit = off'),
+    onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
   pool.on('error', (error) => log.warn({ err: error }, 'Lost an idle database connection'));
   reclaimDroppedConnections(pool);

@@ -8,7 +8,6 @@ import { markRead } from './unread.ts';
 
 const KEPT_DAYS = 90;
 
-/** The bell groups all that a student has, so this keeps it quick. */
 export const forgetOldNotifications: Job = {
   name: 'forget-old-notifications',
   cron: '20 3 * * *',

@@ -1,9 +1,9 @@
 import type { Page } from '@student-social/contract/common';
 import type { StoryAuthor, StoryRowQuery } from '@student-social/contract/stories';
-import { and, desc, eq, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import { campusIdsIn } from '../campuses/places.ts';
 import type { Context } from '../context.ts';
-import { decodeCursor, toPage } from '../db/paging.ts';
+import { pageValues, preparedPage, toPage } from '../db/paging.ts';
 import { preparedOnce } from '../db/prepared.ts';
 import { profiles, stories, storyViews } from '../db/schema/index.ts';
 import { personColumns, toPerson } from '../people.ts';
@@ -13,8 +13,7 @@ import { storyBrowsable } from '../visibility.ts';
 const viewerId = sql.placeholder('viewerId');
 // Behind a subquery the planner cannot see a value, so it keeps one plan for all requests.
 const campusIds = sql`(select ${sql.placeholder('campusIds')}::text[])`;
-const limit = sql`(select ${sql.placeholder('limit')}::int)`;
-const [time, id] = [sql`${sql.placeholder('time')}::timestamptz`, sql`${sql.placeholder('id')}::uuid`];
+const { time, id, limit } = preparedPage;
 
 /** A cursor holds one time, so "own, then unseen, then seen" is folded into it in steps longer than any story lives. */
 const TIER = sql`interval '8760 hours'`;
@@ -34,13 +33,10 @@ function byPossibleAuthor(): SQL {
       from ${storyViews} where ${storyViews.viewerId} = ${viewerId})
     select author_id from known
     union all (
-      select author_id from (
-        select ${stories.id}, ${stories.authorId}, ${stories.expiresAt} from ${stories}
-        where ${inRow} and (${stories.expiresAt}, ${stories.authorId}) < (${time} - ${TIER}, ${id})
-        order by ${stories.expiresAt} desc, ${stories.authorId} desc offset 0) candidate
-      where author_id not in (select author_id from known) and candidate.id = (
-        select ${stories.id} from ${stories} where ${stories.authorId} = candidate.author_id and ${inRow}
-        order by ${stories.expiresAt} desc limit 1)
+      select author_id from (select ${stories.id}, ${stories.authorId}, ${stories.expiresAt} from ${stories} where ${inRow}) candidate
+      where (expires_at, author_id) < (${time} - ${TIER}, ${id}) and author_id not in (select author_id from known)
+        and (select ${stories.id} = candidate.id from ${stories} where ${stories.authorId} = candidate.author_id and ${inRow}
+          order by ${stories.expiresAt} desc limit 1)
       order by expires_at desc, author_id desc limit ${limit})))`;
 }
 
@@ -66,7 +62,7 @@ const authorsQuery = preparedOnce((db) => {
     .innerJoin(profiles, eq(profiles.id, authors.authorId))
     .where(sql`(${authors.rank}, ${authors.authorId}) < (${time}, ${id})`)
     .orderBy(desc(authors.rank), desc(authors.authorId))
-    .limit(limit as unknown as Placeholder)
+    .limit(limit)
     .prepare('story_authors');
 });
 
@@ -76,14 +72,11 @@ export async function listStoryAuthors(
   viewer: Viewer,
   query: StoryRowQuery,
 ): Promise<Page<StoryAuthor>> {
-  const [time, id] = query.cursor ? decodeCursor(query.cursor) : ['infinity', viewer.id];
   const rows = await authorsQuery(db).execute({
     viewerId: viewer.id,
     now: clock.now(),
     campusIds: await campusIdsIn(db, query),
-    limit: query.limit + 1,
-    time,
-    id,
+    ...pageValues(query),
   });
   return toPage(
     rows,

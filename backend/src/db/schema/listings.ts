@@ -36,7 +36,8 @@ export const listings = pgTable(
     index('listings_newest').on(t.createdAt, t.id),
     index('listings_campus').on(t.campusId, t.createdAt, t.id),
     index('listings_category').on(t.category, t.createdAt, t.id),
-    index('listings_seller').on(t.sellerId, t.createdAt, t.id),
+    // The last two let a profile's listings be counted from the index alone.
+    index('listings_seller').on(t.sellerId, t.createdAt, t.id, t.status, t.hidden),
     index('listings_price').on(t.priceCents),
     index('listings_search').using('gin', t.search),
     uniqueIndex('listings_client').on(t.sellerId, t.clientId),

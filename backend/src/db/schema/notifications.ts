@@ -23,7 +23,7 @@ export const notifications = pgTable(
     index('notifications_unread')
       .on(t.userId)
       .where(sql`${t.readAt} is null`),
-    index('notifications_target').on(t.targetId, t.userId),
+    index('notifications_target').on(t.targetId, t.userId, t.kind, t.createdAt, t.id),
     index('notifications_actor').on(t.actorId),
     index('notifications_comment').on(t.commentId),
     // Reacting again after withdrawing must not ring the bell again.

@@ -27,7 +27,8 @@ export const posts = pgTable(
   (t) => [
     index('posts_newest').on(t.createdAt, t.id),
     index('posts_campus').on(t.campusId, t.createdAt, t.id),
-    index('posts_author').on(t.authorId, t.createdAt, t.id),
+    // The status lets a profile's posts be counted from the index alone.
+    index('posts_author').on(t.authorId, t.createdAt, t.id, t.status),
     uniqueIndex('posts_client').on(t.authorId, t.clientId),
   ],
 );
