@@ -4,10 +4,14 @@ import colors from './styles/colors.json';
 
 const APP_ID = 'na.studentsocial.app';
 
-const { API_URL, SENTRY_DSN, NODE_ENV } = process.env;
+const API_URL = process.env.API_URL;
 
 // Gradle and Xcode bundle a release with this command. Phones refuse plain http there, so the app would seem offline for good.
-if (process.argv.includes('export:embed') && NODE_ENV === 'production' && !/^https:\/\/[^\s/]+\/*$/.test(API_URL ?? ''))
+if (
+  process.argv.includes('export:embed') &&
+  process.env.NODE_ENV === 'production' &&
+  !/^https:\/\/[^\s/]+\/*$/.test(API_URL ?? '')
+)
   throw new Error(
     "A release needs the server's https address. Put API_URL=https://social.example.org in frontend/.env",
   );
@@ -76,7 +80,7 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { reactCompiler: true },
-  extra: { apiUrl: API_URL, sentryDsn: SENTRY_DSN },
+  extra: { apiUrl: API_URL, sentryDsn: process.env.SENTRY_DSN },
 };
 
 // Local notifications need no push entitlement, and a free Apple account cannot sign an app that has one.

@@ -29,9 +29,9 @@ export function dayName(time: string, now = new Date()): string {
   return isDaysAgo(1) ? 'Yesterday' : weekdayDate(time);
 }
 
-/** "14:05". */
+/** "14:05". Not from `Intl`, which on Hermes is slow for a list of messages and follows an iPhone's 12-hour setting. */
 export function clockTime(time: string | Date): string {
-  return new Date(time).toLocaleTimeString('en-GB', { hour: '2-digit', minute: '2-digit' });
+  return new Date(time).toTimeString().slice(0, 5);
 }
 
 /** "now", "5 min", "3 h", "2 d", then the date. */

@@ -1,10 +1,10 @@
 /** Dates and times as pickers hold them: "2027-01-08", "18:00" and "2027-01-08T18:00", in the device's zone. */
-import { HOME_TIME_ZONE } from '@student-social/contract/limits';
 import { addHours } from 'date-fns/addHours';
 import { lightFormat } from 'date-fns/lightFormat';
 
 const USUAL_EVENT_HOURS = 2;
-const DAY = 86_400_000;
+/** All year: there is no daylight saving. */
+const NAMIBIA_HOURS_FROM_UTC = 2;
 
 export interface DateTimeInputProps {
   mode: 'date' | 'time';
@@ -49,7 +49,9 @@ export function suggestedEnd(localStart: string): string {
     : joinLocalTime({ ...splitLocalTime(localStart), time: '' });
 }
 
-/** The day in Namibia, which is what the date filter means. Swedish writes dates as ISO does. */
+/** The day in Namibia, which is what the date filter means. Not from `Intl`, whose locales on Hermes are the phone's own. */
 export function namibianDay(daysAhead = 0, now = new Date()): string {
-  return new Date(now.getTime() + daysAhead * DAY).toLocaleDateString('sv-SE', { timeZone: HOME_TIME_ZONE });
+  return addHours(now, 24 * daysAhead + NAMIBIA_HOURS_FROM_UTC)
+    .toISOString()
+    .slice(0, 10);
 }
