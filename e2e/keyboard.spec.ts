@@ -129,7 +129,7 @@ for (const width of [390, 1280]) {
     await insertListing(server.ctx, await server.student(), { title: 'Desk lamp' });
     const page = await open(await server.student(), '/', { viewport: { width, height: 800 } });
 
-    await activate(tab(page, 'Marketplace'));
+    await activate(tab(page, 'Marketplace'), 'Shift+Tab');
     await expect(tab(page, 'Marketplace')).toBeFocused();
     await activate(page.getByRole('link', { name: /Desk lamp/ }));
     await expect(heading(page, 'Listing')).toBeFocused();

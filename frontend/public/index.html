@@ -34,6 +34,9 @@
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px Canvas;
       }
+      :where([tabindex='0']:focus-visible) {
+        border-radius: 8px;
+      }
       input {
         text-overflow: ellipsis;
       }

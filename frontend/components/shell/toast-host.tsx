@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useOverlayStore, type Toast } from '@/stores/overlays';
 import { layout } from '@/styles/primitives';
-import { colors, radii, shadows, sizes, space } from '@/styles/tokens';
+import { borders, colors, radii, shadows, sizes, space } from '@/styles/tokens';
 
 const SHOWN_MS = { plain: 3000, withAction: 6000 };
 
@@ -24,11 +24,11 @@ function useToastWhileInFront(): Toast | null {
   return useOverlayStore(({ toast, toastHosts }) => (toastHosts[toastHosts.length - 1] === id ? toast : null));
 }
 
-/** Draws `showToast`. A modal covers everything outside it, so each has a host of its own. */
-export function ToastHost(): ReactElement {
+/** Draws `showToast`. A modal covers everything outside it, so each has a host of its own, `atTop` to be clear of its controls. */
+export function ToastHost({ atTop }: { atTop?: boolean }): ReactElement {
   const toast = useToastWhileInFront();
-  const bottom =
-    Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + sizes.tabBar + sizes.tabBarInset + space.md;
+  const insets = useSafeAreaInsets();
+  const bottom = Math.max(insets.bottom, useKeyboardHeight()) + sizes.tabBar + sizes.tabBarInset + space.md;
 
   useEffect(() => {
     if (!toast) return;
@@ -43,7 +43,7 @@ export function ToastHost(): ReactElement {
   }
 
   return (
-    <View role="status" style={[styles.place, { bottom }]}>
+    <View role="status" style={[styles.place, atTop ? { top: insets.top + space.md } : { bottom }]}>
       {toast && (
         <View style={[layout.row, styles.toast]}>
           <Text tone="surface" style={[layout.shrink, styles.message]}>
@@ -69,6 +69,8 @@ const styles = StyleSheet.create({
     gap: space.lg,
     paddingHorizontal: space.lg,
     borderRadius: radii.lg,
+    borderWidth: borders.thin,
+    borderColor: colors.onTealMuted,
     backgroundColor: colors.tealDeep,
     boxShadow: shadows.floating,
   },

@@ -10,7 +10,7 @@ export function Overlay({ children, ...props }: ModalProps): ReactElement {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent supportedOrientations={ORIENTATIONS} {...props}>
       {children}
-      <ToastHost />
+      <ToastHost atTop />
     </Modal>
   );
 }
