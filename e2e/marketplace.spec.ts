@@ -131,6 +131,31 @@ test('a room is listed through refusals and a reload, then found, filtered and e
   });
 });
 
+test('a kept draft that is given another title does not replace the listing that it already made', async ({
+  server,
+  open,
+}) => {
+  const seller = await server.student();
+  const page = await open(seller, '/sell');
+  const photo = await sampleImage({ width: 64, height: 48 });
+  await chooseFiles(button(page, 'Add photos'), photo);
+  await field(page, 'Title').fill('Sample kettle');
+  await field(page, 'Price').fill('90');
+  for (const name of ['Other', 'Good']) await page.getByRole('radio', { name }).click();
+  await page.route('**/api/v1/listings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Publish listing').click();
+  await expect(button(page, 'Retry')).toBeVisible();
+
+  await page.reload();
+  await field(page, 'Title').fill('Sample toaster');
+  await button(page, 'Remove photo 1').click();
+  await chooseFiles(button(page, 'Add photos'), photo);
+  await expect(button(page, 'Remove photo 1')).toBeVisible();
+  await button(page, 'Publish listing').click();
+  await expect(page).toHaveURL(/\/listings\//);
+  expect(await seller.all('/listings')).toMatchObject([{ title: 'Sample toaster' }, { title: 'Sample kettle' }]);
+});
+
 test("a sold listing is sold again with its photo, and another student's cannot be edited", async ({
   server,
   open,

@@ -32,8 +32,12 @@ export interface DraftForm<Values extends FieldValues, Output> {
   submit(): void;
 }
 
+function firstTry(): Omit<FormDraft, 'values'> {
+  return { clientId: randomId(), sent: false };
+}
+
 function draftOf(key: string): FormDraft {
-  return readFormDraft(key) ?? { clientId: randomId(), sent: false, values: {} };
+  return readFormDraft(key) ?? { ...firstTry(), values: {} };
 }
 
 function differences(before: FieldValues, after: FieldValues): [name: string, value: unknown][] {
@@ -62,10 +66,16 @@ export function useDraftForm<Values extends FieldValues, Output>({
           if (edits.length === 0) return;
           shown.current = { ...values };
           const draft = draftOf(key);
-          keepFormDraft(key, { ...draft, values: { ...draft.values, ...Object.fromEntries(edits) } });
+          // An earlier visit's try may have arrived. With a new title this is another record, and must not replace that one.
+          const startsAnother =
+            kept?.sent && kept.clientId === draft.clientId && edits.some(([name]) => name === 'title');
+          keepFormDraft(key, {
+            ...(startsAnother ? firstTry() : draft),
+            values: { ...draft.values, ...Object.fromEntries(edits) },
+          });
         },
       }),
-    [form, key],
+    [form, key, kept],
   );
 
   const followInitial = useEffectEvent(() => {

@@ -1,5 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { dropCached, patchCached, refetchRoutes } from '@/services/cache';
+import { postKey } from '@/services/post-watch';
+import { queryClient } from '@/services/query-client';
 import { useOwnPostStore } from '@/stores/own-post';
 import { answerRequests, renderInApp } from '@/testing/render';
 import { useFeed } from './use-feed';
@@ -71,4 +73,13 @@ test('an own post shows at the top before the server answers again', async () =>
   expect(scene.atTop).toBe(true);
   release();
   await expectListed('ab');
+});
+
+test('a post that a refresh finds gone no longer opens from any cached copy', async () => {
+  const { scene, expectListed } = await openFeed([...'ab']);
+  for (const id of scene.ids) queryClient.setQueryData(postKey(id), post(id));
+  scene.ids = ['b'];
+  await act(() => scene.feed.refresh());
+  await expectListed('b');
+  expect(['a', 'b'].map((id) => queryClient.getQueryData(postKey(id)))).toEqual([undefined, post('b')]);
 });

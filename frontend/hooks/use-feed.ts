@@ -3,9 +3,9 @@ import type { Post, PostOrRemoved } from '@student-social/contract/posts';
 import type { InfiniteData } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { messageOf } from '@/lib/api-error';
-import { putFirst, updateInPlace } from '@/lib/feed-pages';
+import { goneFrom, putFirst, updateInPlace } from '@/lib/feed-pages';
 import { placeHolds } from '@/lib/places';
-import { refetchIfAged } from '@/services/cache';
+import { dropCached, refetchIfAged } from '@/services/cache';
 import { callApi } from '@/services/http';
 import { queryClient, queryKeyOf } from '@/services/query-client';
 import { showToast } from '@/stores/overlays';
@@ -57,6 +57,9 @@ export function useFeed(query: Place & { limit?: number }, { active, isAtTop, go
   async function loadNewest(mayReplace: () => boolean): Promise<void> {
     const announced = newPosts.ids;
     const page = await callApi('GET /posts', { query });
+    // A post that has gone must not open from its own page's copy, or wait under another filter.
+    const gone = goneFrom(queryClient.getQueryData<InfiniteData<Pages[number]>>(queryKey)?.pages ?? [], page);
+    if (gone.length > 0) dropCached((record) => gone.includes(record.id as string));
     if (mayReplace()) {
       await showOnlyPage(queryKey, page);
       newPosts.forget(announced);

@@ -96,7 +96,7 @@ describe('a video', () => {
 
   test('with sound that cannot be decoded is refused, and not made silent', async () => {
     const filmed = await sampleVideo({ sound: true });
-    const relabelled = Buffer.from(filmed.toString('latin1').replace('mp4a', 'samr'), 'latin1');
+    const relabelled = Buffer.from(filmed.toString('latin1').replace('mp4a', 'samr').replace('esds', 'damr'), 'latin1');
     const { status, body } = await upload(student, 'post', relabelled);
     expect([status, body.error?.message]).toEqual([422, expect.stringMatching(/sound is in a format/)]);
   });

@@ -1,8 +1,9 @@
 import { STORY, VIDEO_LIMITS } from '@student-social/contract/limits';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AttachmentPreview, UploadProgress } from '@/components/media/attachment-strip';
+import { AttachmentPreview } from '@/components/media/attachment-strip';
 import { MediaButton } from '@/components/media/over-media';
+import { UploadProgress } from '@/components/media/upload-progress';
 import { FootBar, Screen, ScrollBody } from '@/components/shell/screen';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/field';

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { CampusField } from '@/components/campuses/campus-field';
-import { UploadProgress } from '@/components/media/attachment-strip';
+import { UploadProgress } from '@/components/media/upload-progress';
 import { FootBar, ScrollBody } from '@/components/shell/screen';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { FormChoice, FormField } from '@/components/ui/form-field';

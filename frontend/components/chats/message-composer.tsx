@@ -1,7 +1,8 @@
 import { TEXT_LIMITS } from '@student-social/contract/limits';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { AttachmentStrip, UploadProgress } from '@/components/media/attachment-strip';
+import { AttachmentStrip } from '@/components/media/attachment-strip';
+import { UploadProgress } from '@/components/media/upload-progress';
 import { FootBar } from '@/components/shell/screen';
 import { Button } from '@/components/ui/button';
 import { CharacterCount, ErrorText } from '@/components/ui/field';

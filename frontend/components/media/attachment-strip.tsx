@@ -1,11 +1,8 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
-import { Text } from '@/components/ui/text';
-import type { Attachments } from '@/hooks/use-attachments';
 import { useDraftFile } from '@/hooks/use-draft-file';
 import { videoLength, type Attachment } from '@/lib/attachment';
 import { useUploadStore } from '@/stores/uploads';
@@ -77,32 +74,6 @@ export function AttachmentStrip({ attachments, onRemove }: StripProps): ReactEle
   );
 }
 
-/** A bar with Cancel, while uploading. */
-export function UploadProgress({ uploads: { progress, cancel } }: { uploads: Attachments }): ReactElement | null {
-  if (progress === null) return null;
-  const percent = Math.floor(progress * 100);
-  return (
-    <View style={[layout.row, styles.progress]}>
-      <View
-        role="progressbar"
-        aria-label="Uploading"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={[layout.fill, styles.meter]}
-      >
-        <Text variant="label" tone="teal">
-          {percent < 100 ? `Uploading ${percent}%` : 'Uploaded. Getting it ready…'}
-        </Text>
-        <View style={styles.track}>
-          <View style={[styles.bar, { width: `${percent}%` }]} />
-        </View>
-      </View>
-      <Button kind="quiet" label="Cancel" aria-label="Cancel upload" onPress={cancel} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   ground: { backgroundColor: colors.tag },
   length: { position: 'absolute', left: space.xs, bottom: space.xs },
@@ -118,8 +89,4 @@ const styles = StyleSheet.create({
   refused: { borderWidth: 2 * borders.strong, borderColor: colors.danger },
   remove: { position: 'absolute', top: 0, right: 0 },
   removeDisc: { padding: space.xs, borderRadius: radii.full, backgroundColor: colors.overMedia },
-  progress: { paddingHorizontal: space.md, borderRadius: radii.md, backgroundColor: colors.tag },
-  meter: { gap: space.xs, paddingVertical: space.sm },
-  track: { overflow: 'hidden', borderRadius: radii.full, backgroundColor: colors.surface },
-  bar: { height: space.sm, backgroundColor: colors.teal },
 });

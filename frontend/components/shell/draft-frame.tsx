@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { UploadProgress } from '@/components/media/attachment-strip';
+import { UploadProgress } from '@/components/media/upload-progress';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
