@@ -4,7 +4,7 @@ import { profiles, users } from '../backend/src/db/schema/index.ts';
 import { insertListing, insertPost } from '../backend/testing/rows.ts';
 import { button, expect, shown, test, textOn } from './support/fixtures.ts';
 import { listingRow, tab } from './support/profile.ts';
-import { scrollListUntil } from './support/scrolling.ts';
+import { scrollIntoSight } from './support/scrolling.ts';
 
 const header = (page: Page) => shown(page.getByTestId('profile-header'));
 const confirm = (page: Page, name: string) => button(page.getByRole('dialog'), name).click();
@@ -120,8 +120,7 @@ test('the header scrolls away, the tabs stay, and each tab keeps its place', asy
 
   await tab(page, 'Posts').click();
   const post = textOn(page, /^Post 30$/);
-  await scrollListUntil(page, post);
-  await post.scrollIntoViewIfNeeded();
+  await scrollIntoSight(page, post);
   await expect(header(page)).not.toBeInViewport();
   const postPlace = await post.boundingBox();
 
@@ -132,8 +131,7 @@ test('the header scrolls away, the tabs stay, and each tab keeps its place', asy
   await tab(page, 'Listings').click();
   await expect(button(page, 'Active (45)')).toBeInViewport();
   const item = listingRow(page, 'Item 25.');
-  await scrollListUntil(page, item);
-  await item.scrollIntoViewIfNeeded();
+  await scrollIntoSight(page, item);
   const itemPlace = await item.boundingBox();
 
   await tab(page, 'Posts').click();

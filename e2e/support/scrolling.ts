@@ -17,3 +17,9 @@ export async function scrollListUntil(page: Page, target: Locator, atEachStep?: 
     await atEachStep?.();
   }
 }
+
+/** Scrolls down until the target is on screen. A row that is only drawn ahead may be recycled before it is reached. */
+export async function scrollIntoSight(page: Page, target: Locator): Promise<void> {
+  const inSight = (rows: Element[]): boolean => rows.some((row) => row.getBoundingClientRect().top < innerHeight / 2);
+  while (!(await target.evaluateAll(inSight))) await scrollListBy(page, 0.3 * page.viewportSize()!.height);
+}

@@ -3,12 +3,11 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { layout } from '@/styles/primitives';
 
-const COVERED = { visibility: 'hidden' } as ViewStyle;
+// Unlike `visibility`, this spares the browser from styling every row again when a screen is covered or shown.
+const COVERED = { contentVisibility: 'hidden' } as ViewStyle;
 
 function inSight(element: Element | null | undefined): element is HTMLElement {
-  return (
-    element?.isConnected === true && element !== document.body && getComputedStyle(element).visibility === 'visible'
-  );
+  return element !== document.body && element?.checkVisibility({ visibilityProperty: true }) === true;
 }
 
 /** When the control that led here is gone, the focus returns to where it last was on this screen, or starts at its title. */
