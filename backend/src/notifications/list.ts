@@ -17,7 +17,7 @@ const noticesQuery = preparedOnce((db) => {
   const { id, kind, targetId, actorId, readAt, createdAt } = notifications;
   const latestFirst = sql`order by ${createdAt} desc, ${id} desc`;
   const inGroupOf = (row: Record<'kind' | 'targetId', SQLWrapper>): SQL | undefined =>
-    and(eq(targetId, row.targetId), eq(kind, row.kind), standingFor(userId));
+    and(eq(targetId, row.targetId), eq(kind, row.kind), standingFor(userId, row.targetId));
 
   // A group takes its id and time from its latest notification. Only the page's groups are gathered.
   const latest = alias(notifications, 'latest');

@@ -6,9 +6,12 @@ import { canSeeStudent, postReadable, type ViewerId } from '../visibility.ts';
 const holds = (table: SQLWrapper, ...conditions: SQL[]): SQL =>
   sql`(select true from ${table} where ${and(...conditions)})`;
 
-/** A student's notifications whose actor and subject they may still see. The list and the unread count share it. */
-export function standingFor(userId: ViewerId): SQL | undefined {
-  const { kind, actorId, targetId, commentId } = notifications;
+/**
+ * A student's notifications whose actor and subject they may still see. The list and the unread count share it.
+ * Given the one target that they all have, it is checked once.
+ */
+export function standingFor(userId: ViewerId, targetId: SQLWrapper = notifications.targetId): SQL | undefined {
+  const { kind, actorId, commentId } = notifications;
   const post = holds(posts, eq(posts.id, targetId), eq(posts.status, 'visible'), postReadable(userId));
   return and(
     eq(notifications.userId, userId),

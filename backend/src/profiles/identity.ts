@@ -2,6 +2,7 @@ import type { Profile } from '@student-social/contract/profiles';
 import { and, eq, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isVerified } from '../accounts/me.ts';
 import type { Context } from '../context.ts';
+import { preparedOnce } from '../db/prepared.ts';
 import { blocks, listings, posts, profiles, users } from '../db/schema/index.ts';
 import { notFound } from '../errors.ts';
 import { personColumns, toPerson } from '../people.ts';
@@ -17,24 +18,39 @@ function countListings(status: SQL): SQL<number> {
   return countOf(listings, eq(listings.sellerId, profiles.id), not(listings.hidden), status);
 }
 
-async function findProfile({ db }: Context, viewer: Viewer, which: SQL): Promise<Profile> {
-  const [row] = await db
-    .select({
-      person: personColumns,
-      details: { studyField: profiles.studyField, year: profiles.year, bio: profiles.bio },
-      verified: isVerified,
-      createdAt: users.createdAt,
-      counts: {
-        posts: countOf(posts, eq(posts.authorId, profiles.id), eq(posts.status, 'visible')),
-        onSale: countListings(listingOnSale),
-        sold: countListings(eq(listings.status, 'sold')),
-      },
-      open: notBlocked(viewer.id, profiles.id).mapWith(Boolean),
-      ownBlocks: countOf(blocks, eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, profiles.id)),
-    })
-    .from(profiles)
-    .innerJoin(users, eq(users.id, profiles.id))
-    .where(and(which, isActive(profiles.id)));
+function profileBy(key: 'id' | 'handle') {
+  const viewerId = sql.placeholder('viewerId');
+  return preparedOnce((db) =>
+    db
+      .select({
+        person: personColumns,
+        details: { studyField: profiles.studyField, year: profiles.year, bio: profiles.bio },
+        verified: isVerified,
+        createdAt: users.createdAt,
+        counts: {
+          posts: countOf(posts, eq(posts.authorId, profiles.id), eq(posts.status, 'visible')),
+          onSale: countListings(listingOnSale),
+          sold: countListings(eq(listings.status, 'sold')),
+        },
+        open: notBlocked(viewerId, profiles.id).mapWith(Boolean),
+        ownBlocks: countOf(blocks, eq(blocks.blockerId, viewerId), eq(blocks.blockedId, profiles.id)),
+      })
+      .from(profiles)
+      .innerJoin(users, eq(users.id, profiles.id))
+      .where(and(eq(profiles[key], sql.placeholder('value')), isActive(profiles.id)))
+      .prepare(`profile_by_${key}`),
+  );
+}
+
+const PROFILE_BY = { id: profileBy('id'), handle: profileBy('handle') };
+
+async function findProfile(
+  { db }: Context,
+  viewer: Viewer,
+  key: keyof typeof PROFILE_BY,
+  value: string,
+): Promise<Profile> {
+  const [row] = await PROFILE_BY[key](db).execute({ viewerId: viewer.id, value });
   if (!row) throw notFound('profile');
 
   const { id, handle, displayName } = row.person;
@@ -49,9 +65,9 @@ async function findProfile({ db }: Context, viewer: Viewer, which: SQL): Promise
 }
 
 export function findProfileById(ctx: Context, viewer: Viewer, id: string): Promise<Profile> {
-  return findProfile(ctx, viewer, eq(profiles.id, id));
+  return findProfile(ctx, viewer, 'id', id);
 }
 
 export function findProfileByHandle(ctx: Context, viewer: Viewer, handle: string): Promise<Profile> {
-  return findProfile(ctx, viewer, eq(profiles.handle, handle));
+  return findProfile(ctx, viewer, 'handle', handle);
 }

@@ -41,7 +41,9 @@ function byPossibleAuthor(): SQL {
 }
 
 const authorsQuery = preparedOnce((db) => {
-  const hasUnseen = sql<boolean>`bool_or(${storyViews.viewerId} is null)`;
+  // One lookup by key. As a join, each story is compared with all that the student has watched.
+  const seen = sql`(select true from ${storyViews} watched where watched.story_id = ${stories}.id and watched.viewer_id = ${viewerId})`;
+  const hasUnseen = sql<boolean>`bool_or(${seen} is null)`;
   const expiresAt = sql`max(${stories.expiresAt})`;
   const rank = sql`${expiresAt} + ${TIER} * case when ${own} then 2 when ${hasUnseen} then 1 else 0 end`;
   const authors = db
@@ -52,7 +54,6 @@ const authorsQuery = preparedOnce((db) => {
       rank: rank.mapWith(stories.expiresAt).as('rank'),
     })
     .from(stories)
-    .leftJoin(storyViews, and(eq(storyViews.storyId, stories.id), eq(storyViews.viewerId, viewerId)))
     .where(and(inRow, byPossibleAuthor()))
     .groupBy(stories.authorId)
     .as('authors');

@@ -6,7 +6,11 @@ export const embeddedUpkeep: Job = {
   cron: '*/20 * * * *',
   async run({ config, db }) {
     if (config.databaseUrl) return;
-    await db.execute('vacuum analyze');
+    const { rows } = await db.execute<{ name: string }>(
+      "select oid::regclass::text as name from pg_class where relkind = 'r'",
+    );
+    // One table at a time, so that requests get their turn at the one connection in between.
+    for (const { name } of rows) await db.execute(`vacuum analyze ${name}`);
     await db.execute('checkpoint');
   },
 };
