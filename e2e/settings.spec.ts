@@ -31,6 +31,8 @@ test('an edited profile shows everywhere at once, and keeps its picture', async 
   await tab('Profile').click();
   await button(page, 'Edit profile').click();
   await fill(page, 'Bio', 'Second year, always in the library');
+  // Meanwhile, on another device.
+  await student.put('/me/profile', { ...(await student.get('/me')).body, studyField: 'Midwifery' });
   await button(page, 'Save').click();
   await signOut(page);
   await signIn(page, server, student.email);
@@ -38,6 +40,7 @@ test('an edited profile shows everywhere at once, and keeps its picture', async 
 
   await tab('Profile').click();
   await expect(textOn(page, 'always in the library')).toBeVisible();
+  await expect(textOn(page, 'Midwifery')).toBeVisible();
   await button(page, 'Edit profile').click();
   await fill(page, 'Display name', 'Never saved');
   await page.goBack();

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Attachment } from '@/lib/attachment';
+import { callApi } from '@/services/http';
 import { useAccountActions } from './use-account-actions';
 import { useAttachments, type Attachments } from './use-attachments';
 import { useDiscardGuard } from './use-discard-guard';
@@ -22,13 +23,8 @@ export interface ProfileForm extends ServerForm<z.input<typeof profileFields>, P
   removeAvatar(): void;
 }
 
-/** The one form behind Profile setup and Edit profile. */
-export function useProfileForm(me: Me, onSaved?: () => void): ProfileForm {
-  const { saveProfile } = useAccountActions();
-  const uploads = useAttachments('avatar');
-  const [avatar, setAvatar] = useState<AvatarChange>();
-
-  const saved = {
+function savedValues(me: Me): Partial<ProfileFields> {
+  return {
     displayName: me.displayName ?? '',
     handle: me.handle ?? '',
     campusId: me.campusId ?? '',
@@ -36,14 +32,25 @@ export function useProfileForm(me: Me, onSaved?: () => void): ProfileForm {
     year: me.year ?? undefined,
     bio: me.bio ?? '',
   };
-  const { form, submit } = useServerForm(profileFields, saved, save);
-  const { isDirty } = useFormState({ control: form.control });
+}
+
+/** The one form behind Profile setup and Edit profile. */
+export function useProfileForm(me: Me, onSaved?: () => void): ProfileForm {
+  const { saveProfile } = useAccountActions();
+  const uploads = useAttachments('avatar');
+  const [avatar, setAvatar] = useState<AvatarChange>();
+
+  const { form, submit } = useServerForm(profileFields, savedValues(me), save);
+  const { isDirty, dirtyFields } = useFormState({ control: form.control });
   const { allowLeaving } = useDiscardGuard(isDirty || avatar !== undefined);
 
   async function save(fields: ProfileFields): Promise<void> {
     const paths = avatar ? await uploads.upload([avatar]) : [avatar];
     if (paths === null) return;
-    await saveProfile({ ...fields, avatarPath: paths[0] });
+    // Every field is sent, so those left alone take their newest value: another device may have changed them.
+    const newest = me.hasProfile ? Object.entries(savedValues(await callApi('GET /me'))) : [];
+    const leftAlone = newest.filter(([name]) => !dirtyFields[name as keyof ProfileFields]);
+    await saveProfile({ ...fields, ...Object.fromEntries(leftAlone), avatarPath: paths[0] });
     if (avatar) uploads.discard([avatar]);
     allowLeaving();
     onSaved?.();

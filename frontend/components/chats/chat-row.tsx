@@ -12,7 +12,7 @@ import { chatSubject, chatTitle, previewOf, type QueuedMessage } from '@/lib/thr
 import { useSendQueue } from '@/stores/chats';
 import { layout } from '@/styles/primitives';
 import { space } from '@/styles/tokens';
-import { ListingThumbnail } from './listing-thumbnail';
+import { ChatThumbnail } from './chat-thumbnail';
 
 const NOBODY = { displayName: '', avatarUrl: null };
 
@@ -38,7 +38,7 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
       {subject === null ? (
         <Avatar person={chat.other ?? NOBODY} size="lg" />
       ) : (
-        <ListingThumbnail listing={chat.listing} />
+        <ChatThumbnail listing={chat.listing} />
       )}
       <View style={layout.fill}>
         <View style={layout.row}>

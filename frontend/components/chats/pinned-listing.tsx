@@ -16,7 +16,7 @@ import { labelOf } from '@/lib/format';
 import { chatSubject } from '@/lib/thread';
 import { layout } from '@/styles/primitives';
 import { borders, colors, space } from '@/styles/tokens';
-import { ListingThumbnail } from './listing-thumbnail';
+import { ChatThumbnail } from './chat-thumbnail';
 
 const TAG_KINDS = { active: 'plain', reserved: 'accent', sold: 'solid', hidden: 'solid' } as const;
 
@@ -44,7 +44,7 @@ function Summary({ listing }: { listing: Listing }): ReactElement {
         onPress={() => go.navigate('ListingDetail', { id: listing.id })}
         style={[layout.row, styles.summary]}
       >
-        <ListingThumbnail listing={listing} />
+        <ChatThumbnail listing={listing} />
         <View style={layout.fill}>
           <Text variant="strong" numberOfLines={1}>
             {listing.title}

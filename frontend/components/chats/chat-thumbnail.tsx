@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { layout } from '@/styles/primitives';
 import { colors, radii, sizes } from '@/styles/tokens';
 
-export function ListingThumbnail({ listing }: Pick<Chat, 'listing'>): ReactElement {
+export function ChatThumbnail({ listing }: Pick<Chat, 'listing'>): ReactElement {
   const shown = listing && !isRemoved(listing) ? listing : null;
   return (
     <View style={[styles.frame, layout.centre]}>
