@@ -80,7 +80,10 @@ test('Settings verifies a student address, and sets, changes and recovers a pass
   await button(page, 'Save password').click();
   await expect(button(page, 'Sign out')).toBeVisible();
 
-  const signedIn = await server.visitor.post('/auth/sign-in', { email: student.email, password: 'the second password' });
+  const signedIn = await server.visitor.post('/auth/sign-in', {
+    email: student.email,
+    password: 'the second password',
+  });
   expect(signedIn.status).toBe(200);
 });
 

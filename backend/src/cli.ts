@@ -25,7 +25,10 @@ const CSV_HELP = `
 The file needs the columns name, institution and town, and may have id, institutionShort and studentDomains.
 Campuses are added or updated, never removed. If a row is wrong, nothing changes.`;
 
-program.name('student-social').description('Run a Student Social Marketplace server').addHelpText('after', SETTINGS_HELP);
+program
+  .name('student-social')
+  .description('Run a Student Social Marketplace server')
+  .addHelpText('after', SETTINGS_HELP);
 
 program
   .command('serve')

@@ -7,7 +7,11 @@ const portMessage = 'must be a number from 0 to 65535';
 
 const proxyMessage = 'must be the addresses or ranges of your proxies, such as 127.0.0.1 or 10.0.0.0/8';
 
-const splitList = (list: string): string[] => list.toLowerCase().split(/[\s,;]+/).filter(Boolean);
+const splitList = (list: string): string[] =>
+  list
+    .toLowerCase()
+    .split(/[\s,;]+/)
+    .filter(Boolean);
 
 /** Trusting every address, or a count of hops, would let any caller choose the address that it is limited by. */
 function isProxyRange(range: string): boolean {
@@ -35,7 +39,11 @@ const settings = z.object({
     .transform(splitList)
     .pipe(z.array(z.email('must be e-mail addresses separated by commas'))),
   OPERATOR_CONTACT: z.string().optional(),
-  TRUST_PROXY: z.string().default('').transform(splitList).refine((ranges) => ranges.every(isProxyRange), proxyMessage),
+  TRUST_PROXY: z
+    .string()
+    .default('')
+    .transform(splitList)
+    .refine((ranges) => ranges.every(isProxyRange), proxyMessage),
   SENTRY_DSN: z.url({ protocol: /^https?$/, error: 'must look like https://key@host/project' }).optional(),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')

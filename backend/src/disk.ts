@@ -10,7 +10,9 @@ export async function prepareDataFolder(folder: string): Promise<void> {
     await rmdir(await mkdtemp(path.join(folder, '.probe-')));
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
-    throw new OperatorError(`Cannot write to the data folder ${folder} (${code}). Check its permissions and free space, or set DATA_DIR`);
+    throw new OperatorError(
+      `Cannot write to the data folder ${folder} (${code}). Check its permissions and free space, or set DATA_DIR`,
+    );
   }
 }
 
@@ -29,7 +31,9 @@ export function syncToDisk(target: string): void {
 
 /** Gives a finished file or folder its name, so that even a power cut leaves it either whole or absent. It blocks. */
 export function moveIntoPlace(finished: string, target: string): void {
-  const contents = fs.statSync(finished).isDirectory() ? fs.readdirSync(finished, { recursive: true, encoding: 'utf8' }) : [];
+  const contents = fs.statSync(finished).isDirectory()
+    ? fs.readdirSync(finished, { recursive: true, encoding: 'utf8' })
+    : [];
   for (const name of [...contents, '.']) syncToDisk(path.join(finished, name));
   fs.renameSync(finished, target);
   syncToDisk(path.dirname(target));

@@ -29,7 +29,10 @@ describe.each(releases)('what release %s stored', (release) => {
   });
 
   test('restores from its backup', SLOW, async () => {
-    const storage = { DATA_DIR: await scratchFolder(), ...(cluster && { DATABASE_URL: await createDatabase(cluster) }) };
+    const storage = {
+      DATA_DIR: await scratchFolder(),
+      ...(cluster && { DATABASE_URL: await createDatabase(cluster) }),
+    };
     expect(await runCommand(['restore', kept(KEPT.backup)], storage)).toMatchObject({ code: 0 });
     await expectSameAnswers(storage);
   });

@@ -27,7 +27,10 @@ function serve(answer) {
     const route = `${method} ${url.split('/api/v1')[1]}`;
     requests.push([route, headers.authorization]);
     const body = await answer(route);
-    return { status: body.error ? 401 : 200, text: async () => (typeof body === 'string' ? body : JSON.stringify(body)) };
+    return {
+      status: body.error ? 401 : 200,
+      text: async () => (typeof body === 'string' ? body : JSON.stringify(body)),
+    };
   };
 }
 

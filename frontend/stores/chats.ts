@@ -8,7 +8,11 @@ export interface ChatDraft {
 }
 
 /** Every unacknowledged message, oldest first. One stays here while it is in flight, so closing the app loses none. */
-export const useSendQueue = createAccountStore('send-queue', { queue: [] as QueuedMessage[] }, { followOtherTabs: true });
+export const useSendQueue = createAccountStore(
+  'send-queue',
+  { queue: [] as QueuedMessage[] },
+  { followOtherTabs: true },
+);
 
 export const useChatDrafts = createAccountStore(
   'chat-drafts',

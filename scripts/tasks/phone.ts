@@ -24,5 +24,7 @@ console.log(`\nOn a phone on this network, scan the code below with Expo Go, or 
 console.log("If the phone cannot reach it, set HOST to this computer's address on that network.\n");
 
 // Expo takes the keyboard, Ctrl+C included, so its end has to stop the demo.
-await runExpo(['start', '--go'], { API_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: address }).catch((error: Error) => console.error(error.message));
+await runExpo(['start', '--go'], { API_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: address }).catch((error: Error) =>
+  console.error(error.message),
+);
 process.emit('SIGTERM');

@@ -84,7 +84,10 @@ test('an optional field left out is kept, and null clears it', async () => {
 
   await save({ avatarPath: first });
   expect(await save({ bio: 'Hello' })).toMatchObject({ bio: 'Hello', avatarUrl: expect.stringContaining(first) });
-  expect(await save({ avatarPath: second })).toMatchObject({ bio: 'Hello', avatarUrl: expect.stringContaining(second) });
+  expect(await save({ avatarPath: second })).toMatchObject({
+    bio: 'Hello',
+    avatarUrl: expect.stringContaining(second),
+  });
   expect(await attached()).toEqual([{ path: second }]);
   expect(await save({ bio: null, avatarPath: null })).toMatchObject({ bio: null, avatarUrl: null });
   expect(await attached()).toEqual([]);

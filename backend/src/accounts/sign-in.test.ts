@@ -170,7 +170,10 @@ describe('passwords', () => {
     await join(email, PASSWORD);
     await ctx.db.update(users).set({ status: 'suspended' }).where(eq(users.email, email));
     expect((await signIn(email, 'wrong')).body.error.code).toBe('wrong_credentials');
-    for (const { status, body } of [await signIn(email, PASSWORD), await verify({ email, code: await askForCode(email) })])
+    for (const { status, body } of [
+      await signIn(email, PASSWORD),
+      await verify({ email, code: await askForCode(email) }),
+    ])
       expect([status, body.error.message]).toEqual([403, expect.stringMatching(/suspended.*help@example.com/)]);
   });
 });

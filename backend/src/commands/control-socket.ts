@@ -30,11 +30,17 @@ const linesOf = (socket: net.Socket): ReturnType<typeof createInterface> => crea
 function explain(error: unknown, log: Logger): string {
   if (error instanceof OperatorError) return error.message;
   log.error({ err: error }, 'A command failed');
-  return isStorageFull(error) ? 'The disk is full. Free some space and try again' : "The server could not do this. See the server's log";
+  return isStorageFull(error)
+    ? 'The disk is full. Free some space and try again'
+    : "The server could not do this. See the server's log";
 }
 
 /** Call it while holding the folder's lock. Returns how to close it. */
-export async function openControlSocket(dataDir: string, connection: Connection, log: Logger): Promise<() => Promise<void>> {
+export async function openControlSocket(
+  dataDir: string,
+  connection: Connection,
+  log: Logger,
+): Promise<() => Promise<void>> {
   const server = net.createServer((socket) => {
     const send = (reply: Reply): void => void socket.write(`${JSON.stringify(reply)}\n`);
     async function answer(line: string): Promise<void> {
@@ -48,7 +54,9 @@ export async function openControlSocket(dataDir: string, connection: Connection,
     }
     // The command may be interrupted at any time.
     socket.on('error', () => socket.destroy());
-    linesOf(socket).once('line', (line) => void answer(line)).on('error', () => socket.destroy());
+    linesOf(socket)
+      .once('line', (line) => void answer(line))
+      .on('error', () => socket.destroy());
   });
 
   try {
@@ -58,7 +66,9 @@ export async function openControlSocket(dataDir: string, connection: Connection,
     await once(server.listen(file), 'listening');
     if (isFile) await chmod(file, 0o600);
   } catch (error) {
-    log.warn(`Backups and campus imports will need the server stopped. No control socket in ${dataDir}: ${(error as Error).message}`);
+    log.warn(
+      `Backups and campus imports will need the server stopped. No control socket in ${dataDir}: ${(error as Error).message}`,
+    );
   }
   return () => new Promise((resolve) => server.close(() => resolve()));
 }
@@ -80,6 +90,8 @@ export function tasksThroughServer(dataDir: string, report: Report): RunTask {
       if (error instanceof OperatorError) throw error;
       cause = (error as NodeJS.ErrnoException).code ?? (error as Error).message;
     }
-    throw new OperatorError(`The server that holds ${dataDir} did not answer (${cause}). Run this as the server's user, or stop the server first`);
+    throw new OperatorError(
+      `The server that holds ${dataDir} did not answer (${cause}). Run this as the server's user, or stop the server first`,
+    );
   };
 }

@@ -7,7 +7,11 @@ import { tasksOn, type RunTask } from './database-tasks.ts';
 import type { Report } from './progress.ts';
 
 /** Opens the database for `work`. An embedded one that a server holds is reached through that server. */
-export async function withDatabase<Result>(config: Config, report: Report, work: (run: RunTask) => Promise<Result>): Promise<Result> {
+export async function withDatabase<Result>(
+  config: Config,
+  report: Report,
+  work: (run: RunTask) => Promise<Result>,
+): Promise<Result> {
   const connection = await connect(config, createLog(config)).catch((error: unknown) => {
     if (!(error instanceof FolderInUse)) throw error;
   });

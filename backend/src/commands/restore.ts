@@ -16,9 +16,14 @@ import { progressPrinter } from './progress.ts';
 
 async function assertEmpty({ pool }: Connection, { dataDir, databaseUrl }: Config): Promise<void> {
   const hasRows = await holdsData(pool);
-  if (hasRows && databaseUrl) throw new OperatorError('The database at DATABASE_URL already holds data, and restore never overwrites. Name an empty database');
+  if (hasRows && databaseUrl)
+    throw new OperatorError(
+      'The database at DATABASE_URL already holds data, and restore never overwrites. Name an empty database',
+    );
   if (hasRows || (await mediaFilesIn(dataDir)).length > 0)
-    throw new OperatorError(`${dataDir} already holds data, and restore never overwrites. Set DATA_DIR to a new folder`);
+    throw new OperatorError(
+      `${dataDir} already holds data, and restore never overwrites. Set DATA_DIR to a new folder`,
+    );
 }
 
 /** The rows are committed only once the files that they point at are in place. */

@@ -18,7 +18,9 @@ function firstStep({ databaseUrl, dataDir }: Config): string {
 /** Starts the server, and stops it cleanly on a signal. */
 export async function serve(config: Config): Promise<void> {
   if (config.production && existsSync(path.join(config.dataDir, SAMPLE_MARK)))
-    throw new OperatorError(`${config.dataDir} holds the demo, whose passwords are public. Set another DATA_DIR for production`);
+    throw new OperatorError(
+      `${config.dataDir} holds the demo, whose passwords are public. Set another DATA_DIR for production`,
+    );
 
   const log = createLog(config);
   const say = (line: string): void => (config.production ? log.info(line) : console.log(line));
@@ -27,7 +29,9 @@ export async function serve(config: Config): Promise<void> {
 
   say(firstStep(config));
   const server = await startServer(config, { log });
-  const closeControlSocket = config.databaseUrl ? undefined : await openControlSocket(config.dataDir, server.connection, log);
+  const closeControlSocket = config.databaseUrl
+    ? undefined
+    : await openControlSocket(config.dataDir, server.connection, log);
 
   let stopping = false;
   async function stop(): Promise<void> {
@@ -46,6 +50,7 @@ export async function serve(config: Config): Promise<void> {
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop());
 
-  if (config.production && config.mailFrom.includes('@localhost')) log.warn('Set MAIL_FROM: most mail servers refuse a sender at localhost');
+  if (config.production && config.mailFrom.includes('@localhost'))
+    log.warn('Set MAIL_FROM: most mail servers refuse a sender at localhost');
   say(`Student Social is running at ${server.url}`);
 }

@@ -25,8 +25,10 @@ export function toRefusal(error: unknown, log: FastifyBaseLogger): Refusal {
   if (statusCode < 500) return new Refusal('bad_request', message);
 
   log.error({ err: error }, 'A request failed');
-  if (isStorageFull(error)) return new Refusal('storage_full', "The server is out of storage space, so this wasn't saved. Try again later");
-  if (isDatabaseAway(error)) return new Refusal('unavailable', "The server can't reach its database right now. Try again in a moment");
+  if (isStorageFull(error))
+    return new Refusal('storage_full', "The server is out of storage space, so this wasn't saved. Try again later");
+  if (isDatabaseAway(error))
+    return new Refusal('unavailable', "The server can't reach its database right now. Try again in a moment");
   return new Refusal('internal', 'Something went wrong on our side. Try again');
 }
 

@@ -22,7 +22,8 @@ export function parseJsonBodies(app: FastifyInstance): void {
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
     // Many clients name this type on every request, with a body or without.
     if (body === '') done(null, undefined);
-    else if (nestsDeeperThan(body, jsonDepth)) done(new Refusal('bad_request', `JSON can be nested at most ${jsonDepth} levels deep`));
+    else if (nestsDeeperThan(body, jsonDepth))
+      done(new Refusal('bad_request', `JSON can be nested at most ${jsonDepth} levels deep`));
     else void parse(request, body, done);
   });
 }

@@ -90,7 +90,11 @@ export function RootStack(): ReactElement {
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={{ headerShown: false }}
       layout={(props) => <RailFrame {...props} />}
-      screenLayout={({ children }) => <ScreenLayer><CrashBoundary>{children}</CrashBoundary></ScreenLayer>}
+      screenLayout={({ children }) => (
+        <ScreenLayer>
+          <CrashBoundary>{children}</CrashBoundary>
+        </ScreenLayer>
+      )}
     >
       {hasProfile ? (
         <Stack.Group navigationKey={accountId}>

@@ -35,11 +35,7 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
       onPress={() => go.navigate('ChatThread', { id: chat.id })}
       style={[layout.card, layout.row, styles.row]}
     >
-      {subject === null ? (
-        <Avatar person={chat.other ?? NOBODY} size="lg" />
-      ) : (
-        <ChatThumbnail listing={chat.listing} />
-      )}
+      {subject === null ? <Avatar person={chat.other ?? NOBODY} size="lg" /> : <ChatThumbnail listing={chat.listing} />}
       <View style={layout.fill}>
         <View style={layout.row}>
           <Text variant="strong" numberOfLines={1} style={layout.fill}>

@@ -13,7 +13,11 @@ test('a crashed screen is reported, and can be drawn again', () => {
     if (fault.error) throw fault.error;
     return <Text>Working</Text>;
   }
-  renderInApp(<CrashBoundary><Fragile /></CrashBoundary>);
+  renderInApp(
+    <CrashBoundary>
+      <Fragile />
+    </CrashBoundary>,
+  );
   expect(screen.getByRole('button', { name: 'Go back' })).toBeOnTheScreen();
   expect(reportCrash).toHaveBeenCalledWith(fault.error);
 

@@ -20,7 +20,11 @@ export function guardFreeSpace(folder: string, pool: pg.Pool, log: Logger): () =
     if (nearlyFull === readOnly) return;
     await pool.query(`set default_transaction_read_only = ${nearlyFull}`);
     readOnly = nearlyFull;
-    log.warn(nearlyFull ? `The disk of ${folder} is nearly full. Nothing is saved until you free some space` : 'The disk has room again');
+    log.warn(
+      nearlyFull
+        ? `The disk of ${folder} is nearly full. Nothing is saved until you free some space`
+        : 'The disk has room again',
+    );
   }
 
   const timer = setInterval(() => {

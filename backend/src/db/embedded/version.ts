@@ -10,7 +10,9 @@ export const POSTGRES_MAJOR = '19';
 export async function assertSameMajor(folder: string): Promise<void> {
   if (!existsSync(folder)) return;
   const written = await readFile(path.join(folder, 'PG_VERSION'), 'utf8').catch(({ code }: NodeJS.ErrnoException) => {
-    throw new OperatorError(`Cannot read PG_VERSION in ${folder} (${code}). Check DATA_DIR, or restore a backup into a new folder`);
+    throw new OperatorError(
+      `Cannot read PG_VERSION in ${folder} (${code}). Check DATA_DIR, or restore a backup into a new folder`,
+    );
   });
   if (written.trim() === POSTGRES_MAJOR) return;
   throw new OperatorError(
