@@ -3,7 +3,7 @@ import { IMAGE_LIMITS } from '@student-social/contract/limits';
 import { reducedImageSize, type Size } from '@student-social/contract/media-rules';
 import { encode as encodeBlurhash } from 'blurhash';
 import pLimit from 'p-limit';
-import sharp, { type Metadata, type ResizeOptions, type Sharp } from 'sharp';
+import sharp, { type ResizeOptions, type Sharp } from 'sharp';
 import { runChild } from './child.ts';
 import { damaged, tooManyPixels } from './refusals.ts';
 
@@ -16,6 +16,8 @@ const SMALL_SHARE = 1 / 4;
 const BLUR_SIDE = 24;
 const DECODE_SECONDS = 60;
 
+/** Larger pictures get a process of their own: the allocator would keep their memory, 150 MB or so, in the server's. */
+const IN_PROCESS_PIXELS = 500_000;
 /** Some formats are decoded whole, so pictures above this size take turns. */
 const HEAVY_PIXELS = 16_000_000;
 const ordinaryLane = pLimit(2);
@@ -53,13 +55,19 @@ export async function previewOf(picture: Sharp, purpose: MediaPurpose, budget = 
   return { small, blurhash: encodeBlurhash(new Uint8ClampedArray(tiny), BLUR_SIDE, BLUR_SIDE, 4, 3) };
 }
 
-async function render(file: string, header: Metadata, purpose: MediaPurpose): Promise<Renditions> {
-  const source =
-    header.compression === 'hevc' ? await runChild<Buffer>('heic', { file }, { seconds: DECODE_SECONDS }) : file;
+interface RenderTask {
+  file: string;
+  purpose: MediaPurpose;
+  upright: Size;
+  isHeic: boolean;
+}
+
+export async function render({ file, purpose, upright, isHeic }: RenderTask): Promise<Renditions> {
+  const source = isHeic ? await runChild<Buffer>('heic', { file }, { seconds: DECODE_SECONDS }) : file;
   // Bare sRGB pixels carry no metadata onward. Many phones write JPEGs that raise a mere warning.
   const { data, info } = await sharp(source, { autoOrient: true, failOn: 'error' })
     .timeout({ seconds: DECODE_SECONDS })
-    .resize({ ...reducedImageSize(header.autoOrient), fit: 'fill' })
+    .resize({ ...reducedImageSize(upright), fit: 'fill' })
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -79,5 +87,8 @@ export async function renderImage(file: string, purpose: MediaPurpose): Promise<
   const pixels = header.width * header.height;
   if (pixels > IMAGE_LIMITS.maxPixels) throw tooManyPixels();
   const lane = pixels > HEAVY_PIXELS || header.format === 'heif' ? heavyLane : ordinaryLane;
-  return lane(render, file, header, purpose).catch(refuseAsDamaged);
+  const task: RenderTask = { file, purpose, upright: header.autoOrient, isHeic: header.compression === 'hevc' };
+  return lane(() =>
+    pixels > IN_PROCESS_PIXELS ? runChild<Renditions>('photo', task, { seconds: 3 * DECODE_SECONDS }) : render(task),
+  ).catch(refuseAsDamaged);
 }

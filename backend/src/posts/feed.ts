@@ -62,7 +62,7 @@ function pageStatement(name: string, condition: (rows: number) => SQL | undefine
     return toPage(
       rows,
       limit,
-      (row) => [row.createdAt, row.id],
+      ({ post }) => [new Date(post.createdAt), post.id],
       (row) => toPost(viewer, row),
     );
   };

@@ -2,6 +2,7 @@ import type { Post, PostOrRemoved } from '@student-social/contract/posts';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Queryable } from '../db/database.ts';
+import { jsonObject } from '../db/json-object.ts';
 import { posts, profiles, reactions } from '../db/schema/index.ts';
 import { notFound } from '../errors.ts';
 import { personColumns, toPerson } from '../people.ts';
@@ -10,45 +11,33 @@ import { hasSaved, postReadable, unlessHidden, type ViewerId } from '../visibili
 
 /** Everything a post's card shows. Add `postReadable` to the conditions. */
 export function selectPosts(db: Queryable, viewerId: ViewerId) {
-  return db
-    .select({
-      id: posts.id,
-      author: personColumns,
-      campusId: posts.campusId,
-      text: posts.text,
-      media: posts.media,
-      reactionCounts: posts.reactionCounts,
-      commentCount: posts.commentCount,
-      campusReach: posts.campusReach,
-      myReaction: sql<
-        Post['myReaction']
-      >`(select ${reactions.type} from ${reactions} where ${reactions.postId} = ${posts.id} and ${reactions.userId} = ${viewerId})`,
-      saved: hasSaved(viewerId, posts.id),
-      status: posts.status,
-      createdAt: posts.createdAt,
-    })
-    .from(posts)
-    .innerJoin(profiles, eq(profiles.id, posts.authorId));
+  const post = jsonObject({
+    id: posts.id,
+    authorId: posts.authorId,
+    author: jsonObject(personColumns),
+    campusId: posts.campusId,
+    text: posts.text,
+    media: posts.media,
+    reactionCounts: posts.reactionCounts,
+    commentCount: posts.commentCount,
+    campusReach: posts.campusReach,
+    myReaction: sql<
+      Post['myReaction']
+    >`(select ${reactions.type} from ${reactions} where ${reactions.postId} = ${posts.id} and ${reactions.userId} = ${viewerId})`,
+    saved: hasSaved(viewerId, posts.id),
+    status: posts.status,
+    createdAt: posts.createdAt,
+  });
+  return db.select({ post }).from(posts).innerJoin(profiles, eq(profiles.id, posts.authorId));
 }
 
 export type PostRow = Awaited<ReturnType<typeof selectPosts>>[number];
 
-/** Field by field, because spreading a row that Drizzle built is slow enough to show in the feed. */
-export function toPost(viewer: Viewer, row: PostRow): PostOrRemoved {
+export function toPost(viewer: Viewer, { post }: PostRow): PostOrRemoved {
   return unlessHidden(viewer, {
-    id: row.id,
-    authorId: row.author.id,
-    author: toPerson(row.author),
-    campusId: row.campusId,
-    text: row.text,
-    media: row.media,
-    reactionCounts: row.reactionCounts,
-    commentCount: row.commentCount,
-    campusReach: row.campusReach,
-    myReaction: row.myReaction,
-    saved: row.saved,
-    status: row.status,
-    createdAt: row.createdAt.toISOString(),
+    ...post,
+    author: toPerson(post.author),
+    createdAt: new Date(post.createdAt).toISOString(),
   });
 }
 

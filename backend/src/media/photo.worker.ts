@@ -1,0 +1,4 @@
+import { serveTask } from './child.ts';
+import { render } from './images.ts';
+
+serveTask(render);
