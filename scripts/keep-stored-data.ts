@@ -29,6 +29,6 @@ execFileSync(process.execPath, [path.join(ROOT, 'dist/server/cli.js'), 'backup',
 // The best quality takes minutes, for little gain.
 const brotli = {
   params: { [constants.BROTLI_PARAM_QUALITY]: 9, [constants.BROTLI_PARAM_LGWIN]: 24 },
-} as tar.TarOptions['brotli'];
+} as tar.TarOptionsWithAliases['brotli'];
 await tar.create({ file: path.join(folder, KEPT.dataFolder), cwd: DATA_DIR, brotli, portable: true }, ['.']);
 await rm(DATA_DIR, { recursive: true });
