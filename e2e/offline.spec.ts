@@ -6,8 +6,9 @@ import { button, expect, shown, test as base, textOn } from './support/fixtures.
 import { Link } from './support/link.ts';
 
 const test = base.extend<{ link: Link }>({
-  async link({ server: _started }, provide) {
-    const link = new Link();
+  async link({ server }, provide) {
+    const link = new Link(server.url);
+    await link.open();
     await provide(link);
     link.close();
   },
@@ -31,7 +32,7 @@ test('acceptance check 12: offline, Home shows the cached posts with the banner'
   await student.put(`/me/saved/listing/${kept.id}`);
   await student.post('/chats', { userId: other.id, listingId: listing.id });
 
-  const page = await open(student, '/', { baseURL: await link.open(server.url), serviceWorkers: 'allow' });
+  const page = await open(student, '/', { baseURL: link.url, serviceWorkers: 'allow' });
   const lists = [
     ['Marketplace', 'Offline lamp'],
     ['Chats', 'Sample Seller'],
@@ -83,7 +84,7 @@ test('acceptance check 12: offline, Home shows the cached posts with the banner'
 test('a server that does not answer is treated as no network, and signs nobody out', async ({ server, open, link }) => {
   const student = await server.student();
   await insertPost(server.ctx, student, { text: 'Still readable' });
-  const page = await open(student, '/', { baseURL: await link.open(server.url), serviceWorkers: 'allow' });
+  const page = await open(student, '/', { baseURL: link.url, serviceWorkers: 'allow' });
   await appIsKept(page);
 
   for (const state of ['stalled', 'down'] as const) {
@@ -98,7 +99,7 @@ test('a server that does not answer is treated as no network, and signs nobody o
 
 test('a new release reaches a returning student', async ({ server, open, link }) => {
   const page = await open(await server.student(), '/', {
-    baseURL: await link.open(server.url),
+    baseURL: link.url,
     serviceWorkers: 'allow',
   });
   await appIsKept(page);

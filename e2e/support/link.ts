@@ -5,7 +5,6 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 export class Link {
   private readonly sockets = new Set<Socket>();
   private state: 'up' | 'down' | 'stalled' = 'up';
-  private serverUrl = '';
 
   private readonly listener = createServer((browser) => {
     this.track(browser);
@@ -15,11 +14,15 @@ export class Link {
     browser.pipe(server).pipe(browser);
   });
 
-  /** Returns the address to open the app at. */
-  async open(serverUrl: string): Promise<string> {
-    this.serverUrl = serverUrl;
-    await once(this.listener.listen(0, '127.0.0.1'), 'listening');
+  constructor(private serverUrl: string) {}
+
+  /** The address to open the app at. */
+  get url(): string {
     return `http://127.0.0.1:${(this.listener.address() as AddressInfo).port}`;
+  }
+
+  async open(): Promise<void> {
+    await once(this.listener.listen(0, '127.0.0.1'), 'listening');
   }
 
   set(state: Link['state'], serverUrl = this.serverUrl): void {

@@ -40,7 +40,11 @@ export function useProfileForm(me: Me, onSaved?: () => void): ProfileForm {
   const uploads = useAttachments('avatar');
   const [avatar, setAvatar] = useState<AvatarChange>();
 
-  const { form, submit } = useServerForm(profileFields, savedValues(me), save);
+  const { form, submit } = useServerForm<z.input<typeof profileFields>, ProfileFields>(
+    profileFields,
+    savedValues(me),
+    save,
+  );
   const { isDirty, dirtyFields } = useFormState({ control: form.control });
   const { allowLeaving } = useDiscardGuard(isDirty || avatar !== undefined);
 

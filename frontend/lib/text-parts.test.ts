@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { splitText, startsRightToLeft } from './text-parts';
 
 const targets = (text) => splitText(text).flatMap(({ href, handle }) => href ?? (handle ? `@${handle}` : []));
