@@ -182,7 +182,7 @@ test('a thread outlives a hidden message, a block and a deleted account', async 
 test('a message for a chat that is not open raises a notification that opens it', async ({ server, open }) => {
   const [a, b] = [await server.student({ displayName: 'Sample A' }), await server.student()];
   const { id } = await chatBetween(a, b);
-  const page = await open(b, '/settings', { permissions: ['notifications'] });
+  const page = await open(b, '/settings', { permissions: ['notifications'], serviceWorkers: 'allow' });
   const toggle = page.getByRole('switch', { name: 'Message notifications' });
   const tokens = () => server.ctx.db.$count(deviceTokens);
   await expect(toggle).toBeChecked();
@@ -194,6 +194,12 @@ test('a message for a chat that is not open raises a notification that opens it'
   await button(page, 'Send a test notification').click();
   const sample = 'Test notification: New messages will look like this.';
   await expect.poll(() => notifications(page)).toEqual([sample]);
+  expect(
+    page
+      .context()
+      .serviceWorkers()
+      .map((worker) => worker.url()),
+  ).toEqual([`${server.url}/sw.js`]);
   await say(a, id, 'Lunch?');
   await expect.poll(() => notifications(page)).toContain('Sample A: Lunch?');
 

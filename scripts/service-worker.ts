@@ -9,7 +9,8 @@ export async function writeServiceWorker(webDir: string): Promise<void> {
   // By name, because Sentry's chunk is an `index` too, and most installations never load it.
   const firstScripts = (await readFile(path.join(webDir, 'index.html'), 'utf8')).match(/_expo\/[^"]+\.js/g) ?? [];
   await generateSW({
-    swDest: path.join(webDir, 'sw.js'),
+    swDest: path.join(webDir, offline.worker),
+    importScripts: ['notification-taps.js'],
     globDirectory: webDir,
     globPatterns: ['index.html', ...firstScripts, '_expo/**/later-screens-*.js', 'assets/{assets,generated}/*'],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,

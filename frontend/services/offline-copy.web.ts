@@ -1,4 +1,4 @@
-import { pictureCache } from '@/constants/offline.json';
+import { pictureCache, worker } from '@/constants/offline.json';
 import { onAccountChange } from './account-storage';
 
 // Browsers offer service workers only over https and on localhost.
@@ -27,7 +27,7 @@ function keepShownPictures(): void {
 /** Stores the app in the browser, and offers each new release once it has downloaded. */
 export async function keepOfflineCopy(offerUpdate: (update: () => void) => void): Promise<void> {
   workers?.addEventListener('controllerchange', keepShownPictures);
-  const registration = await workers?.register('/sw.js');
+  const registration = await workers?.register(`/${worker}`);
   function watch(release: ServiceWorker | null | undefined): void {
     const offer = (): void => {
       if (release?.state === 'installed' && registration?.active) offerUpdate(() => switchTo(release));

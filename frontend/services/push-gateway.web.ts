@@ -1,8 +1,9 @@
+import offline from '@/constants/offline.json';
 import type { Notice, PushGateway, PushPermission } from '@/lib/push';
 import { registerLocalDevice } from './local-device';
 
-/** Chrome on Android shows notifications only through a service worker. */
-const WORKER = '/notifications-worker.js';
+/** Chrome on Android shows notifications only through a service worker. A second one would replace the offline copy's. */
+const WORKER = `/${offline.worker}`;
 const AVAILABLE = 'Notification' in window && 'serviceWorker' in navigator;
 
 async function permission(): Promise<PushPermission> {
