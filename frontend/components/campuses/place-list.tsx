@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchBox } from '@/components/ui/field';
 import { Icon, type IconName } from '@/components/ui/icon';
+import { ListCell } from '@/components/ui/list-cell';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
@@ -110,6 +111,7 @@ export function PlaceList({ searchLabel, sections, value, postsThisWeek, advice,
       <Loaded query={campuses}>
         {() => (
           <FlashList
+            CellRendererComponent={ListCell}
             // Each search starts at its first match.
             key={typed}
             data={rows}

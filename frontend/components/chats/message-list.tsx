@@ -3,6 +3,7 @@ import type { Chat } from '@student-social/contract/chats';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { ListCell } from '@/components/ui/list-cell';
 import { EmptyState, ErrorState, Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useThread } from '@/hooks/use-chats';
@@ -63,6 +64,7 @@ export function MessageList({ chat }: { chat: Chat }): ReactElement {
   const shown = history.hasMore ? rows.slice(1) : rows;
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={list}
       testID="thread"
       data={shown}

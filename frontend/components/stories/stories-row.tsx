@@ -5,6 +5,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
+import { ListCell } from '@/components/ui/list-cell';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
@@ -69,6 +70,7 @@ export function StoriesRow({ place, shown = true }: { place: Place; shown?: bool
       <View style={layout.fill}>
         {authors.length > 0 ? (
           <FlashList
+            CellRendererComponent={ListCell}
             key={placeKey(place)}
             horizontal
             showsHorizontalScrollIndicator={false}

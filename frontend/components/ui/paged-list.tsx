@@ -5,6 +5,7 @@ import { useColumn, useCoveredFoot } from '@/hooks/use-layout';
 import type { Paged } from '@/hooks/use-paged';
 import { colors, sizes, space } from '@/styles/tokens';
 import { Button } from './button';
+import { ListCell } from './list-cell';
 import { RevealableRow } from './reveal-row';
 import { ErrorState, Skeleton } from './states';
 
@@ -51,6 +52,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={list.items}
       keyExtractor={(item) => (item as { id: string }).id}
       renderItem={(row) => (
