@@ -6,7 +6,7 @@ import { API_PREFIX } from '@student-social/contract/session';
 export const FIRST_LOAD_BUDGET = { scriptBytes: 429_000, allBytes: 600_000, apiCalls: 5 };
 
 export interface FirstLoad {
-  /** From the start of navigation. */
+  /** From the start of navigation to the end of the first frame in which a card can be seen. */
   milliseconds: number;
   /** At gzip -9, whatever encoding was sent. */
   scriptBytes: number;
@@ -22,12 +22,18 @@ interface Watched {
 
 /** Runs in the page, before the app does. */
 function watchForFirstCard(): void {
+  const CARD = '[data-testid="post-card"]';
   (window as unknown as Watched).firstCard = new Promise((resolve) => {
     new MutationObserver((_changes, observer) => {
-      if (!document.querySelector('[data-testid="post-card"]')) return;
+      if (!document.querySelector(CARD)) return;
       observer.disconnect();
       const askedBefore = performance.now();
-      requestAnimationFrame(() => setTimeout(() => resolve({ askedBefore, drawnAt: performance.now() })));
+      const drawn = (): void => resolve({ askedBefore, drawnAt: performance.now() });
+      requestAnimationFrame(function look() {
+        const shows = document.querySelector(CARD)?.checkVisibility({ opacityProperty: true });
+        if (shows) void scheduler.postTask(drawn, { priority: 'user-blocking' });
+        else requestAnimationFrame(look);
+      });
     }).observe(document, { childList: true, subtree: true });
   });
 }

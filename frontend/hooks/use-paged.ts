@@ -17,6 +17,7 @@ export interface Paged<Item> {
   /** Why the first or the next page is missing. */
   error: Error | null;
   hasMore: boolean;
+  loadingMore: boolean;
   refreshing: boolean;
   loadMore(): void;
   retry(): void;
@@ -58,15 +59,25 @@ export function usePaged<Key extends PagedRoute>(
     return callApi(route, ...([paged] as unknown as InputArgument<Key>)) as Promise<Page<ItemOf<Key>>>;
   }
 
-  const { data, error, isPending, isPaused, isRefetching, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
-    useInfiniteQuery({
-      queryKey,
-      queryFn: ({ pageParam }) => fetchPage(pageParam),
-      initialPageParam: null as string | null,
-      getNextPageParam: (page) => page.nextCursor,
-      structuralSharing: keepLoadedPages,
-      ...options,
-    });
+  const {
+    data,
+    error,
+    isPending,
+    isPaused,
+    isRefetching,
+    isFetching,
+    hasNextPage,
+    isFetchNextPageError,
+    fetchNextPage,
+    refetch,
+  } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    structuralSharing: keepLoadedPages,
+    ...options,
+  });
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
@@ -92,6 +103,7 @@ export function usePaged<Key extends PagedRoute>(
     loading: isPending && !isPaused,
     error: stalled ? unreachable() : gone || !data || isFetchNextPageError ? error : null,
     hasMore: hasNextPage,
+    loadingMore: isFetching,
     refreshing,
     loadMore: () => void loadMore(),
     retry: () => void (isFetchNextPageError ? fetchNextPage() : refetch()),

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FeedFilter } from '@/components/feed/feed-filter';
 import { PlaceFeeds } from '@/components/feed/place-feeds';
 import { TabScreen } from '@/components/shell/tab-screen';
@@ -7,9 +7,7 @@ import { useGo } from '@/hooks/use-go';
 
 export function HomeView(): ReactElement {
   const go = useGo();
-  const [chosen, choose] = useFeedFilter();
-  // The filter answers a tap first, and the posts follow.
-  const shown = useDeferredValue(chosen);
+  const { chosen, shown, choose } = useFeedFilter();
 
   return (
     <TabScreen add={{ label: 'New post', onPress: () => go.navigate('Compose') }}>

@@ -1,7 +1,7 @@
 import type { ReactionType } from '@student-social/contract/enums';
 import type { Post } from '@student-social/contract/posts';
 import { useRef, useState, type ReactElement } from 'react';
-import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { SaveButton } from '@/components/saved/save-button';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,12 +11,11 @@ import { useReaction } from '@/hooks/use-reaction';
 import { labelOf } from '@/lib/format';
 import { layout } from '@/styles/primitives';
 import { borders, colors, radii, sizes, space } from '@/styles/tokens';
+import { Pop } from './pop';
 import { PostTally } from './post-tally';
 import { ReachSheet } from './reach-sheet';
 import { ReactionEmoji } from './reaction-emoji';
 import { ReactionPicker, type Anchor } from './reaction-picker';
-
-const POP_SCALE = 1.6;
 
 /** The foot of a post's card: counts and reach, the rule, then Like, the reactions control, Comment and the save mark. */
 export function PostActions({ post, onComment }: { post: Post; onComment(): void }): ReactElement {
@@ -26,7 +25,7 @@ export function PostActions({ post, onComment }: { post: Post; onComment(): void
   // Each names its post, because the list may hand this cell to another while one is open.
   const [picker, setPicker] = useState<Anchor & { postId: string }>();
   const [reachOf, setReachOf] = useState<string>();
-  const [pop] = useState(() => new Animated.Value(1));
+  const pop = useRef<() => void>(null);
 
   function openPicker(): void {
     tapFinger();
@@ -36,9 +35,7 @@ export function PostActions({ post, onComment }: { post: Post; onComment(): void
   function choose(type: ReactionType | null): void {
     setPicker(undefined);
     react(type);
-    if (!type) return;
-    pop.setValue(POP_SCALE);
-    Animated.spring(pop, { toValue: 1, friction: 4, useNativeDriver: Platform.OS !== 'web' }).start();
+    if (type) pop.current?.();
   }
 
   return (
@@ -54,9 +51,9 @@ export function PostActions({ post, onComment }: { post: Post; onComment(): void
           onLongPress={openPicker}
         >
           <View style={[styles.action, mine && styles.chosen]}>
-            <Animated.View style={[styles.mark, layout.centre, { transform: [{ scale: pop }] }]}>
+            <Pop ref={pop} style={[styles.mark, layout.centre]}>
               {mine ? <ReactionEmoji type={mine} size="sm" /> : <Icon name="thumbs-up-outline" />}
-            </Animated.View>
+            </Pop>
             <Text variant="label" tone="teal" selectable={false}>
               {labelOf(mine ?? 'like')}
             </Text>

@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { Place } from '@student-social/contract/common';
 import type { PostOrRemoved } from '@student-social/contract/posts';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { PostCard } from '@/components/posts/post-card';
 import { IconButton } from '@/components/ui/icon-button';
 import { PagedList } from '@/components/ui/paged-list';
@@ -90,8 +90,11 @@ export function FeedList({ query, active, keepsCards, header, onWiden }: Props):
   );
 }
 
-// Phones know no `visibility`, which is what keeps a browser's Tab key out.
-const UNSEEN = { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as ViewStyle;
+// In a browser, `contentVisibility` keeps the Tab key out, and spares styling every row again as `visibility` would.
+const UNSEEN = Platform.select<object>({
+  web: { opacity: 0, zIndex: -1, contentVisibility: 'hidden' },
+  default: { opacity: 0, pointerEvents: 'none' },
+});
 
 const styles = StyleSheet.create({
   content: { paddingTop: space.sm },

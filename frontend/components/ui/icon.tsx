@@ -1,11 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { layout } from '@/styles/primitives';
 import { colors, sizes } from '@/styles/tokens';
+import { Glyph } from './glyph';
+import type { GlyphProps } from './glyph-props';
 
 /** Write names out whole: the web build keeps only the glyphs whose names it finds in the source. */
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = GlyphProps['name'];
 
 interface Props {
   name: IconName;
@@ -14,11 +13,5 @@ interface Props {
 }
 
 export function Icon({ name, size = 'md', color = 'teal' }: Props): ReactElement {
-  const side = sizes.icon[size];
-  // The box holds the icon's place while its font loads.
-  return (
-    <View aria-hidden style={[layout.centre, { width: side, height: side }]}>
-      <Ionicons name={name} size={side} color={colors[color]} />
-    </View>
-  );
+  return <Glyph name={name} side={sizes.icon[size]} color={colors[color]} />;
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useDeferredValue, type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useColumn, useCoveredFoot } from '@/hooks/use-layout';
 import type { Paged } from '@/hooks/use-paged';
@@ -18,6 +18,8 @@ export interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'>
   ref?: Ref<FlashListRef<Item>>;
 }
 
+const DRAW_AHEAD_PX = 400;
+
 function Gap(): ReactElement {
   return <View style={styles.gap} />;
 }
@@ -29,7 +31,7 @@ function NextPage({ list }: { list: Paged<unknown> }): ReactElement | null {
       {list.error ? (
         <Button kind="quiet" icon="refresh" label="Couldn't load more. Retry" onPress={list.retry} />
       ) : (
-        <ActivityIndicator aria-label="Loading more" color={colors.teal} />
+        <ActivityIndicator aria-label="Loading more" animating={list.loadingMore} color={colors.teal} />
       )}
     </View>
   );
@@ -48,12 +50,15 @@ export function PagedList<Item>({
   const { gutter } = useColumn();
   // Room for the "+" button too, so that nothing covers the last row.
   const paddingBottom = useCoveredFoot() + sizes.fab + space.xxl;
+  // The rows in view are drawn first, and those beyond its edges a moment later.
+  const firstRowsDrawn = useDeferredValue(list.items.length > 0, false);
   const waiting = list.error ? <ErrorState error={list.error} onRetry={list.retry} /> : <Skeleton shape={skeleton} />;
 
   return (
     <FlashList
       CellRendererComponent={ListCell}
       data={list.items}
+      drawDistance={firstRowsDrawn ? DRAW_AHEAD_PX : 0}
       keyExtractor={(item) => (item as { id: string }).id}
       renderItem={(row) => (
         <RevealableRow index={row.index} coveredTop={coveredTop}>
