@@ -22,16 +22,20 @@ export class RateLimiter {
 
   constructor(private readonly pool: pg.Pool) {}
 
-  /** Counts one use by `key` (an account, e-mail or address), and refuses it past the limit. */
-  async consume(rate: RateClass, key: string): Promise<void> {
+  /** Counts one use by `key` (an account, e-mail or address), and refuses it past the limit, with any `wayOut`. */
+  async consume(rate: RateClass, key: string, wayOut?: string): Promise<void> {
     try {
       await (rate === 'read' ? this.reads : rate === 'message' ? this.messages : this.shared(rate)).consume(key);
     } catch (outcome) {
       if (!(outcome instanceof RateLimiterRes)) throw outcome;
       const wait = formatDistanceStrict(0, outcome.msBeforeNext, { roundingMethod: 'ceil' });
-      throw new Refusal('rate_limited', `Too many tries. Try again in ${wait}`);
+      throw new Refusal('rate_limited', `Too many tries. Try again in ${wait}${wayOut ? `, or ${wayOut}` : ''}`);
     }
     if (rate === 'message') setTimeout(() => void this.shareMessage(key), SHARE_AFTER_MS).unref();
+  }
+
+  async isUsedUp(rate: RateClass, key: string): Promise<boolean> {
+    return (await this.shared(rate).get(key))?.remainingPoints === 0;
   }
 
   /** Takes back a use that failed through no fault of the caller. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { campusId, line, mediaPath, paragraphs, timestamp } from './common.ts';
 import { USER_STATUSES } from './enums.ts';
-import { MAX_UNITS_PER_CHARACTER, SIGN_IN_CODE, STUDY_YEARS, TEXT_LIMITS } from './limits.ts';
+import { MAX_UNITS_PER_CHARACTER, SIGN_IN_CODE, SPARE_CODE_DIGITS, STUDY_YEARS, TEXT_LIMITS } from './limits.ts';
 import type { RouteTable } from './route.ts';
 import { cleanHandle, countCharacters } from './text.ts';
 
@@ -42,7 +42,7 @@ const badCode = `Enter the ${SIGN_IN_CODE.digits} digits from the e-mail`;
 export const code = z
   .string(badCode)
   .overwrite((typed) => typed.replace(/[\s\p{Cf}-]/gu, ''))
-  .regex(new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`), badCode);
+  .regex(new RegExp(`^(\\d{${SIGN_IN_CODE.digits}}|\\d{${SPARE_CODE_DIGITS}})$`), badCode);
 
 const passwordLength = `Use ${TEXT_LIMITS.password.min} to ${TEXT_LIMITS.password.max} characters`;
 const typedPassword = z

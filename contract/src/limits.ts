@@ -31,6 +31,8 @@ export const MAX_POST_IMAGES = 4;
 export const LISTING_PHOTOS = { min: 1, max: 6 } as const;
 export const STORY = { lifetimeHours: 24, imageSeconds: 5 } as const;
 export const SIGN_IN_CODE = { digits: 6, lifetimeMinutes: 10, tries: 5 } as const;
+/** Mailed beside the code once an address's limits are used up. Too long to guess, so it needs no limit of its own. */
+export const SPARE_CODE_DIGITS = 16;
 /** Until then a deleted account is only out of sight, and nobody can take its handle. */
 export const ERASE_AFTER_DAYS = 7;
 

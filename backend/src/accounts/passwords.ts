@@ -15,7 +15,7 @@ export async function isRightPassword(
   stored: string | null | undefined,
   typed: string,
 ): Promise<boolean> {
-  await limiter.consume('signIn', rateKey(email));
+  await limiter.consume('signIn', rateKey(email), 'use an e-mail code');
   const right = await matchesSecret(stored, typed);
   if (right) await limiter.reset('signIn', rateKey(email));
   return right;

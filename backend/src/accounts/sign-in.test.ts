@@ -106,6 +106,53 @@ describe('codes', () => {
   );
 });
 
+describe("a stranger who uses up an address's limits", () => {
+  const spareFor = (email) => codeSentTo(ctx, email, /\d{4}( \d{4}){3}/);
+  const spoil = (email, code) => Promise.all([1, 2, 3, 4, 5].map(() => verify({ email, code: otherThan(code) })));
+
+  test('on mails leaves its owner a spare code, which lasts the hour and works once', async () => {
+    const email = 'besieged@example.com';
+    for (let asked = 1; asked < RATE_LIMITS.codeRequest.points; asked++) await askForCode(email);
+    await expect(spareFor(email)).rejects.toThrow(/no code/);
+    await spoil(email, await askForCode(email));
+    await Promise.all(Array.from({ length: 10 }, () => verify({ email, code: '0'.repeat(16) })));
+    expect((await visitor.post('/auth/code/request', { email })).body.error.message).toMatch(/spare code/);
+
+    server.clock.advance(55 * MINUTE);
+    const code = await spareFor(email);
+    expect((await verify({ email: 'another@example.com', code })).status).toBe(422);
+    const answers = await Promise.all([1, 2].map(() => verify({ email, code })));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 422]);
+    expect((await join(email)).user.email).toBe(email);
+  });
+
+  test('on guesses gains no further guess, and the next mail lets its owner in', async () => {
+    const email = 'hammered@example.com';
+    for (let guesses = 0; guesses < RATE_LIMITS.codeGuess.points; guesses += 5)
+      await spoil(email, await askForCode(email));
+    const { status, body } = await verify({ email, code: await askForCode(email) });
+    expect([status, body.error.message]).toEqual([429, expect.stringMatching(/spare code/)]);
+    expect((await verify({ email, code: await spareFor(email) })).status).toBe(200);
+  });
+
+  test('leaves no spare that outlives its hour, or the use of the code beside it', async () => {
+    const [late, quick] = ['expired-spare@example.com', 'unused-spare@example.com'];
+    for (let asked = 0; asked < RATE_LIMITS.codeRequest.points; asked++)
+      for (const email of [late, quick]) await askForCode(email);
+    expect((await verify({ email: quick, code: await codeSentTo(ctx, quick) })).status).toBe(200);
+    expect((await verify({ email: quick, code: await spareFor(quick) })).status).toBe(422);
+    server.clock.advance(61 * MINUTE);
+    expect((await verify({ email: late, code: await spareFor(late) })).status).toBe(422);
+  });
+
+  test('by asking to verify it as their own does not stop its sign-in mails', async () => {
+    const [stranger, email] = [await server.student(), 'besieged@students.unam.na'];
+    for (let asked = 0; asked < RATE_LIMITS.codeRequest.points; asked++)
+      expect((await stranger.post('/me/student-email/request', { email })).status).toBe(200);
+    expect((await join(email)).user.email).toBe(email);
+  });
+});
+
 describe('passwords', () => {
   test('a password signs in, however its accents were composed', async () => {
     await join('accents@example.com', 'caf\u00e9 in town');
