@@ -7,7 +7,7 @@ import { restore } from './commands/restore.ts';
 import { serve } from './commands/serve.ts';
 import { readConfig } from './config.ts';
 import { isDatabaseAway, isStorageFull } from './db/failures.ts';
-import { OperatorError } from './errors.ts';
+import { DISK_FULL, OperatorError } from './errors.ts';
 
 const SETTINGS_HELP = `
 Settings come from the environment:
@@ -67,7 +67,7 @@ try {
   await program.parseAsync();
 } catch (error) {
   if (error instanceof OperatorError) program.error(error.message);
-  if (isStorageFull(error)) program.error('The disk is full. Free some space and try again');
+  if (isStorageFull(error)) program.error(DISK_FULL);
   if (isDatabaseAway(error)) program.error('Lost the connection to the database. Try again');
   throw error;
 }

@@ -26,3 +26,5 @@ export function invalidField(field: string, message: string): Refusal {
 
 /** A problem that the operator can fix. The command line prints its message alone. */
 export class OperatorError extends Error {}
+
+export const DISK_FULL = 'The disk is full. Free some space and try again';

@@ -27,7 +27,7 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export interface ServerOptions {
+interface ServerOptions {
   clock?: Clock;
   log?: Logger;
   /** Whether scheduled jobs run by themselves. */

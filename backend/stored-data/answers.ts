@@ -8,7 +8,7 @@ import { TestClient } from '../testing/client.ts';
 export const KEPT = { dataFolder: 'data-folder.tar.br', backup: 'backup.tar.gz', answers: 'answers.json' };
 
 /** What the API said of the sample content: replies by path, and a hash of each media file. */
-export interface Answers {
+interface Answers {
   at: string;
   replies: Record<string, unknown>;
   files: Record<string, string>;

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import type { Answer, TestClient } from './client.ts';
 import type { SampleVideo } from './sample-video.ts';
 
-export interface SampleImage {
+interface SampleImage {
   width?: number;
   height?: number;
   /** Any CSS colour. */

@@ -9,6 +9,7 @@ import { ROOT } from '../../scripts/tools.ts';
 import { TestClient } from './client.ts';
 import { freshStorage } from './server.ts';
 
+export const ON_WINDOWS = process.platform === 'win32';
 export const PATIENTLY = { timeout: 180_000, interval: 25 };
 /** For tests that start several processes, on a busy machine. */
 export const SLOW = { timeout: 400_000 };

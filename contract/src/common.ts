@@ -6,7 +6,7 @@ import { cleanText, countCharacters, formatCount } from './text.ts';
 
 export const id = z.guid('This is not a valid id').toLowerCase();
 export const idParams = z.object({ id });
-export const campusId = z.string('Choose a campus').regex(/^[a-z0-9-]{1,80}$/, 'Choose a campus');
+export const campusId = z.string('Choose a campus').regex(/^[a-z0-9_-]{1,80}$/, 'Choose a campus');
 export const clientId = z
   .string()
   .regex(/^[\x20-\x7e]{1,100}$/, 'Use 1 to 100 plain characters')

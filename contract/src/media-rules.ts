@@ -14,6 +14,7 @@ export function megabytes(bytes: number): string {
 
 export const PHOTO_TOO_LARGE = `A photo can be at most ${megabytes(IMAGE_LIMITS.maxBytes)}`;
 export const VIDEO_TOO_LARGE = `A video can be at most ${megabytes(VIDEO_LIMITS.maxRawBytes)}`;
+export const UPLOAD_IN_USE = 'This file is already used elsewhere. Upload it again';
 export const NO_VIDEO_HERE = 'Only posts and stories can have a video. Choose a photo';
 
 /** Whole seconds count, because a camera told to stop at 60 s runs a few frames over. */

@@ -22,7 +22,7 @@ export function formatPrice({ priceNad, isMonthlyRent }: { priceNad: number; isM
 export const PRICE_REQUIRED = 'Enter a price, or 0 if it is free';
 export const PRICE_NEGATIVE = "A price can't be below 0";
 
-export type PriceReading = { priceNad: number; problem?: undefined } | { priceNad?: undefined; problem: string };
+type PriceReading = { priceNad: number; problem?: undefined } | { priceNad?: undefined; problem: string };
 
 const CURRENCY = /^(?:n ?\$|nad|zar|[nr$]) ?| ?(?:n ?\$|nad|zar|\$)$/g;
 /** Digits, plain or in groups of three, then perhaps one or two decimals. */

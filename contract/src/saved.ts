@@ -26,7 +26,6 @@ const savedPlaceholder = savedMark.extend({
   /** `hidden` is by a moderator. `deleted` also covers an owner whose account is gone. */
   unavailable: z.enum(['hidden', 'deleted']),
 });
-export type SavedPlaceholder = z.infer<typeof savedPlaceholder>;
 
 /** The record as it is now, with the fields of its save beside its own. */
 const savedItem = z.union([

@@ -22,6 +22,7 @@ import {
 } from '../db/schema/index.ts';
 import { withdrawFromEvents } from '../events/withdraw.ts';
 import type { Job } from '../jobs/queue.ts';
+import { DELETED_LISTING } from '../listings/selling.ts';
 
 const ERASED_PHOTO = '[Photo removed]';
 
@@ -36,10 +37,7 @@ async function eraseNotifications(tx: Queryable, userId: string): Promise<void> 
 async function eraseListings(tx: Queryable, userId: string): Promise<void> {
   const own = eq(listings.sellerId, userId);
   await tx.delete(listings).where(and(own, notExists(tx.select().from(chats).where(eq(chats.listingId, listings.id)))));
-  await tx
-    .update(listings)
-    .set({ status: 'deleted', title: '', description: '', search: '', photos: [], priceCents: 0, availableFrom: null })
-    .where(own);
+  await tx.update(listings).set(DELETED_LISTING).where(own);
 }
 
 /** Once nothing shows a file, the media sweep removes it, unless an open report needs it. */

@@ -8,6 +8,7 @@ import { uploadImage } from '../../testing/media.ts';
 import { createDatabase } from '../../testing/postgres.ts';
 import {
   on,
+  ON_WINDOWS,
   runCommand,
   scratchFolder,
   serveInProcess,
@@ -84,7 +85,7 @@ test(
     let source: NodeJS.ProcessEnv = storage;
     for (const target of [await emptyStorage(), { DATA_DIR: await scratchFolder() }]) {
       const file = await backUp(source);
-      expect((await stat(file)).mode & 0o777).toBe(0o600);
+      if (!ON_WINDOWS) expect((await stat(file)).mode & 0o777).toBe(0o600);
       expect(await runCommand(['restore', file], target)).toMatchObject({
         code: 0,
         stdout: expect.stringContaining('2 media files'),

@@ -1,4 +1,5 @@
 import type { Campus } from '@student-social/contract/campuses';
+import { campusId } from '@student-social/contract/common';
 import { cleanText } from '@student-social/contract/text';
 import { CsvError, parse } from 'csv-parse/sync';
 import { z } from 'zod';
@@ -23,33 +24,22 @@ const domain = z
   .string()
   .regex(z.regexes.domain, { error: ({ input }) => `has "${input}", which is not a domain such as students.unam.na` });
 
+function readDomains(list: string): string[] {
+  const domains = list.toLowerCase().match(/[^\s,;|]+/g) ?? [];
+  return /^none$/i.test(list) ? [] : [...new Set(domains.map((each) => each.replace(/^@/, '')))];
+}
+
 /** A field that is left empty keeps the value that the campus has. */
 const campusRow = z.object({
   id: words
     .toLowerCase()
-    .regex(/^[a-z0-9][a-z0-9_-]{0,63}$/, 'may have only letters, digits, "-" and "_", 64 at most')
+    .refine((id) => campusId.safeParse(id).success, 'may have only the letters a to z, digits, "-" and "_", 80 at most')
     .optional(),
   name: words,
   institution: words,
   institutionShort: words.optional(),
   town: words,
-  studentDomains: z
-    .string()
-    .transform((list) =>
-      /^none$/i.test(list)
-        ? []
-        : [
-            ...new Set(
-              list
-                .toLowerCase()
-                .split(/[\s,;|]+/)
-                .filter(Boolean)
-                .map((each) => each.replace(/^@/, '')),
-            ),
-          ],
-    )
-    .pipe(z.array(domain))
-    .optional(),
+  studentDomains: z.string().transform(readDomains).pipe(z.array(domain)).optional(),
 });
 
 /** `row` is its number in the spreadsheet. */

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Campus } from '@student-social/contract/campuses';
+import { campusId } from '@student-social/contract/common';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { TestClient } from '../../testing/client.ts';
@@ -62,6 +63,12 @@ test('a row takes what it leaves out, and known spellings, from the list', () =>
   expect(plan(`id,${HEADER},domains\nunam-main,Pioneers Park,UNAM,Windhoek,none`)).toEqual([
     { ...startingCampuses[0], name: 'Pioneers Park', studentDomains: [] },
   ]);
+});
+
+test('every id that the import takes can be chosen in a profile or a filter', () => {
+  const added = plan(`id,${HEADER}\nSCN_Rundu,Sample Campus,Sample College,Rundu\n,ǁKaras Campus,Sample College,Rundu`);
+  expect(added.map(({ id }) => campusId.parse(id))).toEqual(['scn_rundu', 'sample-college-karas-campus']);
+  expect(() => plan(`id,${HEADER}\nscn rundu,Sample Campus,Sample College,Rundu`)).toThrow('Row 2: id may have only');
 });
 
 test(

@@ -14,7 +14,7 @@ export const chatsFeature: Feature = {
     route('GET /chats/:id', ({ viewer, params }) => getChat(ctx, viewer, params.id));
     route('GET /chats/:id/messages', ({ viewer, params, query }) => listMessages(ctx, viewer, params.id, query));
     route('POST /chats', async ({ viewer, body, reply }) => {
-      const { id, created } = await openChat(ctx, viewer.id, body.userId.toLowerCase(), body.listingId ?? null);
+      const { id, created } = await openChat(ctx, viewer.id, body.userId, body.listingId ?? null);
       if (!created) reply.code(200);
       return getChat(ctx, viewer, id);
     });

@@ -7,7 +7,7 @@ import { canSeeStudent, unlessHidden, type ViewerId } from '../visibility.ts';
 
 export type MessageRow = typeof messages.$inferSelect;
 
-export interface Reader {
+interface Reader {
   userId: string;
   readSeq: number;
 }

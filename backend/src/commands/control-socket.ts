@@ -7,7 +7,7 @@ import { createInterface } from 'node:readline';
 import type { Logger } from 'pino';
 import type { Connection } from '../db/database.ts';
 import { isStorageFull } from '../db/failures.ts';
-import { OperatorError } from '../errors.ts';
+import { DISK_FULL, OperatorError } from '../errors.ts';
 import { tasksOn, type RunTask } from './database-tasks.ts';
 import type { Report } from './progress.ts';
 
@@ -30,9 +30,7 @@ const linesOf = (socket: net.Socket): ReturnType<typeof createInterface> => crea
 function explain(error: unknown, log: Logger): string {
   if (error instanceof OperatorError) return error.message;
   log.error({ err: error }, 'A command failed');
-  return isStorageFull(error)
-    ? 'The disk is full. Free some space and try again'
-    : "The server could not do this. See the server's log";
+  return isStorageFull(error) ? DISK_FULL : "The server could not do this. See the server's log";
 }
 
 /** Call it while holding the folder's lock. Returns how to close it. */

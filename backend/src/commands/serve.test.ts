@@ -5,7 +5,15 @@ import net, { type AddressInfo } from 'node:net';
 import path from 'node:path';
 import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
-import { runCommand, scratchFolder, serveInProcess, signUp, SLOW, storageForTest } from '../../testing/processes.ts';
+import {
+  ON_WINDOWS,
+  runCommand,
+  scratchFolder,
+  serveInProcess,
+  signUp,
+  SLOW,
+  storageForTest,
+} from '../../testing/processes.ts';
 import { SAMPLE_MARK } from './serve.ts';
 
 async function refusal(env: NodeJS.ProcessEnv): Promise<string> {
@@ -37,7 +45,8 @@ test('a bad setting, an unusable folder or an absent database stops the start wi
   );
 });
 
-test('SIGTERM finishes the request in flight, closes the sockets and exits', SLOW, async () => {
+// On Windows a signal from another process always kills.
+test.skipIf(ON_WINDOWS)('SIGTERM finishes the request in flight, closes the sockets and exits', SLOW, async () => {
   const server = await serveInProcess(await storageForTest());
   const student = await signUp(server, 'ndapewa');
   const socket = await student.connect();
@@ -64,6 +73,7 @@ test('production logs JSON lines that carry the request id', SLOW, async () => {
     SMTP_URL: 'smtp://127.0.0.1',
   });
   const { headers } = await fetch(`${server.url}/api/v1/health`);
+  await server.printed(/request completed/);
   await server.end('SIGTERM');
   const lines = server.output.stdout
     .trim()

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { invalidField } from '../errors.ts';
 
 /** A row's place in a list. The id breaks ties between rows that share a time. */
-export type Position = [time: Date, id: string];
+type Position = [time: Date, id: string];
 
 const LAST_MILLISECOND = Date.UTC(9999, 0);
 const cursorParts = z.tuple([z.coerce.number().int().min(0).max(LAST_MILLISECOND), z.guid()]);
@@ -31,7 +31,7 @@ export function toPage<Row, Item>(
   return { items: rows.slice(0, limit).map(toItem), nextCursor: last ? encodeCursor(positionOf(last)) : null };
 }
 
-export interface Keyset {
+interface Keyset {
   where: SQL | undefined;
   orderBy: SQL[];
   limit: number;

@@ -38,7 +38,7 @@ export function selectEvents(db: Queryable, viewerId: ViewerId) {
     .innerJoin(profiles, eq(profiles.id, events.organiserId));
 }
 
-export type EventRow = Awaited<ReturnType<typeof selectEvents>>[number];
+type EventRow = Awaited<ReturnType<typeof selectEvents>>[number];
 
 /** For a row that passed `eventBrowsable`, and so is not hidden. */
 export function toWholeEvent({ cancelled, hidden, ...row }: EventRow, now: Date): CampusEvent {

@@ -34,7 +34,7 @@ export function selectListings(db: Queryable, viewerId: ViewerId) {
     .innerJoin(profiles, eq(profiles.id, listings.sellerId));
 }
 
-export type ListingRow = Awaited<ReturnType<typeof selectListings>>[number];
+type ListingRow = Awaited<ReturnType<typeof selectListings>>[number];
 
 /** For a row that passed `listingBrowsable`, and so is not hidden. */
 export function toWholeListing({ priceCents, hidden, ...row }: ListingRow): Listing {

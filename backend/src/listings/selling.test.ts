@@ -1,10 +1,12 @@
 import type { Listing } from '@student-social/contract/listings';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import type { Answer } from '../../testing/client.ts';
 import { uploadImage } from '../../testing/media.ts';
 import { serverForFile } from '../../testing/per-file.ts';
 import { insertListing } from '../../testing/rows.ts';
 import type { TestStudent } from '../../testing/server.ts';
+import { listings } from '../db/schema/index.ts';
 
 const server = await serverForFile();
 const { ctx } = server;
@@ -114,6 +116,15 @@ test('a sold or hidden listing cannot be edited, but can be deleted', async () =
     expect((await seller.patch(`/listings/${id}`, { priceNad: 1 })).status).toBe(409);
     expect((await seller.delete(`/listings/${id}`)).status).toBe(204);
   }
+});
+
+test('a deleted listing keeps none of what its seller wrote', async () => {
+  const seller = await server.student();
+  const { id } = await insertListing(ctx, seller, { description: 'Call 081 000 0000' });
+  await seller.delete(`/listings/${id}`);
+  expect(await ctx.db.select().from(listings).where(eq(listings.id, id))).toMatchObject([
+    { status: 'deleted', title: '', description: '', search: '', photos: [] },
+  ]);
 });
 
 test('only the seller can change a listing', async () => {

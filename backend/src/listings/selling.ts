@@ -115,7 +115,17 @@ export function setListingStatus(ctx: Context, seller: Viewer, id: string, statu
   });
 }
 
-/** The row stays, for its chats and the daily limit. */
+/** The row stays, for its chats and the daily limit, with nothing of the seller's in it. */
+export const DELETED_LISTING: Partial<StoredListing> = {
+  status: 'deleted',
+  title: '',
+  description: '',
+  search: '',
+  photos: [],
+  priceCents: 0,
+  availableFrom: null,
+};
+
 export function deleteListing(ctx: Context, seller: Viewer, id: string): Promise<void> {
-  return changeOwn(ctx, seller, id, async () => ({ status: 'deleted' }));
+  return changeOwn(ctx, seller, id, async () => DELETED_LISTING);
 }

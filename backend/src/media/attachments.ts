@@ -1,5 +1,6 @@
 import type { MediaRef } from '@student-social/contract/common';
 import type { MediaPurpose } from '@student-social/contract/enums';
+import { UPLOAD_IN_USE } from '@student-social/contract/media-rules';
 import { and, eq, inArray, notInArray } from 'drizzle-orm';
 import type { Queryable } from '../db/database.ts';
 import { uploads } from '../db/schema/index.ts';
@@ -28,8 +29,7 @@ export async function setAttachments(
     const upload = rows.find((row) => row.path === path);
     if (!upload) throw invalidField(field, `This file is not one that you uploaded for a ${purpose}. Upload it again`);
     if (upload.status !== 'ready') throw invalidField(field, upload.failure ?? 'This video is still being prepared');
-    if (upload.attachedTo && upload.attachedTo !== targetId)
-      throw invalidField(field, 'This file is already used elsewhere. Upload it again');
+    if (upload.attachedTo && upload.attachedTo !== targetId) throw invalidField(field, UPLOAD_IN_USE);
     return upload.ref;
   });
 

@@ -6,7 +6,7 @@ type Outcome<Result> = { result: Result } | { problem: string; code?: string };
 
 export class OutOfTime extends Error {}
 
-export interface ChildLimits {
+interface ChildLimits {
   seconds: number;
   signal?: AbortSignal;
 }

@@ -7,12 +7,13 @@ import { and, eq } from 'drizzle-orm';
 import { tryLock } from 'fs-native-extensions';
 import sharp from 'sharp';
 import type { Context } from '../context.ts';
+import { isStorageFull } from '../db/failures.ts';
 import { uploads } from '../db/schema/index.ts';
 import { Refusal } from '../errors.ts';
 import type { Job } from '../jobs/queue.ts';
 import { OutOfTime, runChild } from './child.ts';
 import { unlessDeletionPaused } from './deletion-pause.ts';
-import { isDiskFull, keepFile, mediaFile, pathFor, withScratchFile } from './files.ts';
+import { keepFile, mediaFile, pathFor, withScratchFile } from './files.ts';
 import { previewOf } from './images.ts';
 import { damaged, STORAGE_FULL, tooLarge } from './refusals.ts';
 import type { CompressTask, Poster } from './video-compress.worker.ts';
@@ -67,7 +68,7 @@ function encode(ctx: Context, { id, ref, purpose }: Upload, seconds: number): Pr
 function explain(error: unknown): string {
   if (error instanceof Refusal) return error.message;
   if (error instanceof OutOfTime) return 'This video took too long to prepare. Try again, or choose a shorter one';
-  return isDiskFull(error) ? STORAGE_FULL : damaged('video').message;
+  return isStorageFull(error) ? STORAGE_FULL : damaged('video').message;
 }
 
 /** Makes a waiting video `ready` or `failed`. A system lock on its source keeps two servers from doing it at once. */

@@ -63,7 +63,3 @@ export async function keepFile(dataDir: string, mediaPath: string, content: Buff
   await syncFolder(folder);
   if (newFolder) await Promise.all([syncFolder(mediaDir(dataDir)), syncFolder(dataDir)]);
 }
-
-export function isDiskFull(error: unknown): boolean {
-  return ['ENOSPC', 'EDQUOT'].includes((error as NodeJS.ErrnoException).code ?? '');
-}

@@ -26,12 +26,12 @@ const heavyLane = pLimit(1);
 // Each upload is read once, and a cache would keep deleted files open.
 sharp.cache(false);
 
-export interface Preview {
+interface Preview {
   small: Buffer;
   blurhash: string;
 }
 
-export interface Renditions extends Size, Preview {
+interface Renditions extends Size, Preview {
   full: Buffer;
 }
 

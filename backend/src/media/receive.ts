@@ -5,8 +5,9 @@ import type { Upload } from '@student-social/contract/media';
 import { PHOTO_TOO_LARGE, takesVideo, VIDEO_TOO_LARGE } from '@student-social/contract/media-rules';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
+import { isStorageFull } from '../db/failures.ts';
 import { Refusal } from '../errors.ts';
-import { isDiskFull, withScratchFile } from './files.ts';
+import { withScratchFile } from './files.ts';
 import { badFile, busy, STORAGE_FULL, tooLarge } from './refusals.ts';
 import { acceptFile, type Uploader } from './store.ts';
 
@@ -54,7 +55,7 @@ export async function receiveUpload(ctx: Context, uploader: Uploader, request: F
   } catch (error) {
     // Whatever is still coming is thrown away, so that a client which is busy sending gets to read the answer.
     request.raw.unpipe().resume();
-    if (!isDiskFull(error)) throw error;
+    if (!isStorageFull(error)) throw error;
     ctx.log.error({ err: error }, 'The disk is full');
     throw new Refusal('storage_full', STORAGE_FULL);
   } finally {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { AskedListing, OpenProfile, ProfileListing } from '@student-social/contract/profiles';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
@@ -9,6 +10,8 @@ import { users } from '../db/schema/index.ts';
 
 const server = await serverForFile();
 const { ctx } = server;
+
+const PARTS = ['', '/posts', '/listings'];
 
 const pair = () => Promise.all([server.student(), server.student()]);
 const shelf = (viewer: TestStudent, seller: TestStudent, status: string) =>
@@ -63,13 +66,21 @@ describe('identity', () => {
     }
   });
 
-  test.each(['suspended', 'deleted'] as const)('a %s student has no profile or listings', async (status) => {
+  test.each(['suspended', 'deleted'] as const)('a %s student has no profile, posts or listings', async (status) => {
     const [me, other] = await pair();
     await insertListing(ctx, other);
     await setStatus(other, status);
-    expect((await me.get(`/users/${other.id}`)).status).toBe(404);
+    for (const part of PARTS) expect((await me.get(`/users/${other.id}${part}`)).status).toBe(404);
     expect((await me.get(`/profiles/${other.handle}`)).status).toBe(404);
-    expect(await shelf(me, other, 'active')).toEqual([]);
+  });
+
+  test('nor has an unknown id or an account with no profile, while a student with nothing has empty lists', async () => {
+    const [me, other] = await pair();
+    for (const part of PARTS) {
+      for (const id of [randomUUID(), (await server.account()).id])
+        expect((await me.get(`/users/${id}${part}`)).status).toBe(404);
+      expect((await me.get(`/users/${other.id}${part}`)).status).toBe(200);
+    }
   });
 });
 

@@ -8,6 +8,7 @@ import type { Queryable } from '../db/database.ts';
 import { keyset, toPage } from '../db/paging.ts';
 import { chatMembers, chats, listings, savedItems } from '../db/schema/index.ts';
 import { selectListings, toListing } from '../listings/records.ts';
+import { assertProfileOpens } from '../people.ts';
 import type { Viewer } from '../sessions.ts';
 import { canSeeStudent, listingBrowsable, listingOnSale, listingReadable } from '../visibility.ts';
 import { holdsMessage } from './buying.ts';
@@ -49,7 +50,7 @@ export async function listSelling(
   sellerId: string,
   query: PageQuery & { status?: keyof typeof SHELVES },
 ): Promise<Page<ProfileListing>> {
-  const own = sellerId.toLowerCase() === viewer.id;
+  const own = sellerId === viewer.id;
   const page = keyset('newest', listings.createdAt, listings.id, query);
   const rows = await selectListings(db, viewer.id)
     .where(
@@ -63,6 +64,7 @@ export async function listSelling(
     .orderBy(...page.orderBy)
     .limit(page.limit);
 
+  if (rows.length === 0) await assertProfileOpens(db, sellerId);
   const ids = rows.map((row) => row.id);
   const interestIn = own ? await readInterest(db, viewer, ids) : undefined;
   return toPage(

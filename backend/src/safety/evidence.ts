@@ -8,7 +8,7 @@ import type { Queryable } from '../db/database.ts';
 import { comments, events, listings, messages, posts, profiles, stories } from '../db/schema/index.ts';
 import { reportable } from '../visibility.ts';
 
-export interface Copy {
+interface Copy {
   authorId: string;
   evidence: Evidence;
 }

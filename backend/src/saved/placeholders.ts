@@ -1,6 +1,6 @@
 import { isRemoved, type Removed } from '@student-social/contract/removed';
 
-export interface Placeholder {
+interface Placeholder {
   id: string;
   unavailable: 'hidden' | 'deleted';
 }
