@@ -1,9 +1,11 @@
+import { UPLOAD_IN_USE } from '@student-social/contract/media-rules';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { disk, send } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
+import { ApiFailure, unreachable } from '@/lib/api-error';
 import { closeAccount, openAccount } from '@/services/account-storage';
 import { eraseMediaAtSignOut } from '@/services/device-media';
 import { useConnectionStore } from '@/stores/connection';
@@ -73,6 +75,15 @@ test('photos are reduced, kept in the account’s folder, and erased with the im
   await closeAccount({ erase: true });
   expect(draftFiles()).toEqual([]);
   expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
+test("the picker's copies do not stay behind, and a photo of unknown size is not shrunk to nothing", async () => {
+  disk.clear();
+  disk.set('cache/photo', 8 * MB).set('cache/unmeasured.heic', 2 * MB);
+  const unmeasured = { type: 'image', uri: 'cache/unmeasured.heic', width: 0, height: 0 };
+  const { picked } = await pickFrom([photo(), unmeasured, video(5)]);
+  expect(picked.map(({ bytes }) => bytes)).toEqual([300_000, 2 * MB, MB]);
+  expect([...disk.keys()]).toEqual(draftFiles());
 });
 
 test('a video that is too long is left out before anything is sent', async () => {
@@ -167,4 +178,40 @@ test('a video that the server cannot compress fails with its reason', async () =
   send.mockResolvedValueOnce(accepted(1));
   answerRequests({ [`GET /uploads/${idOf(1)}`]: { status: 'failed', message: 'This video is damaged' } });
   expect(await upload(result, picked)).toMatchObject({ message: 'This video is damaged' });
+});
+
+test('signing out ends an upload, so that its draft is never sent as the next student', async () => {
+  const { result, picked } = await pickFrom([photo()]);
+  let answer;
+  send.mockImplementationOnce(() => new Promise((resolve) => (answer = resolve)));
+  const create = jest.fn();
+  let sending;
+  await act(async () => void (sending = result.current.publish({ attachments: picked, clientId: 'first', create })));
+
+  await closeAccount({ erase: true });
+  await act(async () => answer(accepted(1)));
+  expect(await sending).toBeNull();
+  expect(create).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['is still up', async () => ({ status: 'active' }), false],
+  ['was sold', async () => ({ status: 'sold' }), true],
+  ['was deleted', () => Promise.reject(new ApiFailure('not_found', 'Gone')), true],
+  ['holds its photo', () => Promise.reject(new ApiFailure('invalid', UPLOAD_IN_USE)), true],
+])('a draft whose unanswered try %s ends with a record that is up', async (_what, earlierRecord, startsAgain) => {
+  const { result, picked } = await pickFrom([photo()], 'listing');
+  send.mockReset().mockResolvedValueOnce(accepted(1)).mockResolvedValueOnce(accepted(2));
+  answerRequests({ [`GET /uploads/${idOf(1)}`]: { status: 'ready' } });
+  const create = jest.fn(async () => ({ status: 'active' }));
+  create.mockRejectedValueOnce(unreachable()).mockImplementationOnce(earlierRecord);
+  let clientId = 'first';
+  const draft = { attachments: picked, create, stands: ({ status }) => status === 'active' };
+  const publish = () =>
+    act(() => result.current.publish({ ...draft, clientId, keepClientId: (id) => (clientId = id) }).catch((e) => e));
+
+  expect(await publish()).toMatchObject({ code: 'unreachable' });
+  expect(await publish()).toEqual({ status: 'active' });
+  expect(clientId !== 'first').toBe(startsAgain);
+  expect(create).toHaveBeenLastCalledWith([pathOf(startsAgain ? 2 : 1)], clientId);
 });

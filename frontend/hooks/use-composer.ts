@@ -114,14 +114,21 @@ export function useComposer(): Composer {
   }
 
   async function publish({ text, attachments, clientId: earlierId }: PostDraft): Promise<void> {
-    const clientId = earlierId ?? randomId();
+    let tryId = earlierId ?? randomId();
     // A draft discarded or signed out of while it was being sent is no longer this one.
-    const stillDrafted = (): boolean => usePostDraftStore.getState().clientId === clientId;
-    usePostDraftStore.setState({ clientId });
-    const media = await uploads.upload(attachments);
-    if (!media || !stillDrafted()) return;
-    const post = await callApi('POST /posts', { body: { text, media, clientId } });
-    if (stillDrafted()) finish(post);
+    const stillDrafted = (): boolean => usePostDraftStore.getState().clientId === tryId;
+    usePostDraftStore.setState({ clientId: tryId });
+    const post = await uploads.publish({
+      attachments,
+      clientId: tryId,
+      keepClientId(clientId) {
+        if (stillDrafted()) usePostDraftStore.setState({ clientId });
+        tryId = clientId;
+      },
+      create: async (media, clientId) =>
+        stillDrafted() ? callApi('POST /posts', { body: { text, media, clientId } }) : null,
+    });
+    if (post && stillDrafted()) finish(post);
   }
 
   async function send(): Promise<void> {
@@ -134,11 +141,7 @@ export function useComposer(): Composer {
 
     underWay.current = true;
     setSending(true);
-    await publish(draft).catch((failure: unknown) => {
-      // An earlier try was posted and has since been deleted, so the next try must be a new post.
-      if (failedWith(failure, 'not_found')) usePostDraftStore.setState({ clientId: null });
-      setProblem(problemFrom(failure));
-    });
+    await publish(draft).catch((failure: unknown) => setProblem(problemFrom(failure)));
     underWay.current = false;
     setSending(false);
   }

@@ -11,9 +11,10 @@ import { showFailure } from '@/lib/form-errors';
 import { randomId } from '@/lib/random-id';
 import { forgetFormDraft, keepFormDraft, readFormDraft, type FormDraft } from '@/stores/form-drafts';
 
-export interface Attempt<Values> extends Omit<FormDraft, 'values'> {
+interface Attempt<Values> extends Omit<FormDraft, 'values'> {
   /** The fields that the student changed. An edit sends only these, so it undoes nothing done on another device. */
   edited: (keyof Values)[];
+  keepClientId(clientId: string): void;
 }
 
 interface Options<Values extends FieldValues, Output> {
@@ -90,7 +91,8 @@ export function useDraftForm<Values extends FieldValues, Output>({
   async function sendDraft(output: Output): Promise<void> {
     const { values, ...attempt } = draftOf(key);
     keepFormDraft(key, { ...attempt, values, sent: true });
-    await send(output, { ...attempt, edited: Object.keys(values) }).then(
+    const keepClientId = (clientId: string): void => keepFormDraft(key, { ...draftOf(key), clientId, sent: true });
+    await send(output, { ...attempt, keepClientId, edited: Object.keys(values) }).then(
       (done) => done && forgetFormDraft(key),
       (failure: unknown) => showFailure(form, failure),
     );

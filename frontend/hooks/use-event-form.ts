@@ -6,7 +6,7 @@ import { callApi } from '@/services/http';
 import { forgetFormDraft } from '@/stores/form-drafts';
 import { showToast } from '@/stores/overlays';
 import { useAttachments, type Attachments } from './use-attachments';
-import { onlyEdited, useDraftForm, type Attempt, type DraftForm } from './use-draft-form';
+import { onlyEdited, useDraftForm, type DraftForm } from './use-draft-form';
 import { useGo, useGoBack } from './use-go';
 import { useMe } from './use-me';
 
@@ -20,10 +20,12 @@ function edit(id: string, body: Partial<EventFields>): Promise<EventOrRemoved> {
   return callApi('PATCH /events/:id', { params: { id }, body });
 }
 
-async function create(body: EventFields, { clientId, sent }: Attempt<EventValues>): Promise<EventOrRemoved> {
+const isScheduled = ({ status }: EventOrRemoved): boolean => status === 'scheduled';
+
+async function create(body: EventFields, clientId: string, sent: boolean): Promise<EventOrRemoved> {
   const event = await callApi('POST /events', { body: { ...body, clientId } });
   // If an earlier try got through, this is its record, without what was changed since.
-  return sent && event.status === 'scheduled' ? edit(event.id, body) : event;
+  return sent && isScheduled(event) ? edit(event.id, body) : event;
 }
 
 export function useEventForm(editing: CampusEvent | undefined): EventFormState {
@@ -37,12 +39,19 @@ export function useEventForm(editing: CampusEvent | undefined): EventFormState {
     key,
     resolver: zodResolver(eventForm(editing)),
     initial: editing ? eventValues(editing) : emptyEvent(campusId),
-    async send({ cover, ...details }, attempt) {
-      const paths = await uploads.upload(cover);
-      if (!paths) return false;
-      const body = { ...details, coverPath: paths[0] ?? null };
-      const edited = attempt.edited.map((name) => (name === 'cover' ? 'coverPath' : name));
-      const event = await (editing ? edit(editing.id, onlyEdited(body, edited)) : create(body, attempt));
+    async send({ cover, ...details }, { edited, sent, ...ids }) {
+      const bodyWith = (paths: string[]): EventFields => ({ ...details, coverPath: paths[0] ?? null });
+      const changed = edited.map((name) => (name === 'cover' ? 'coverPath' : name));
+      const event = await (editing
+        ? uploads.upload(cover).then((paths) => paths && edit(editing.id, onlyEdited(bodyWith(paths), changed)))
+        : uploads.publish({
+            ...ids,
+            attachments: cover,
+            create: (paths, clientId) => create(bodyWith(paths), clientId, sent),
+            stands: isScheduled,
+          }));
+      if (!event) return false;
+
       uploads.discard(cover);
       noteEventSaved(event);
       showToast(editing ? 'Event saved' : 'Your event is up');

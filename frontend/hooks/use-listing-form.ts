@@ -8,7 +8,7 @@ import { noteListingSaved } from '@/services/listing-cache';
 import { forgetFormDraft } from '@/stores/form-drafts';
 import { showToast } from '@/stores/overlays';
 import { useAttachments, type Attachments } from './use-attachments';
-import { onlyEdited, useDraftForm, type Attempt, type DraftForm } from './use-draft-form';
+import { onlyEdited, useDraftForm, type DraftForm } from './use-draft-form';
 import { useGo, useGoBack } from './use-go';
 
 export interface ListingSource {
@@ -27,10 +27,12 @@ function edit(id: string, body: Partial<ListingFields>): Promise<ListingOrRemove
   return callApi('PATCH /listings/:id', { params: { id }, body });
 }
 
-async function create(body: ListingFields, { clientId, sent }: Attempt<ListingValues>): Promise<ListingOrRemoved> {
+const isOnSale = ({ status }: ListingOrRemoved): boolean => status === 'active' || status === 'reserved';
+
+async function create(body: ListingFields, clientId: string, sent: boolean): Promise<ListingOrRemoved> {
   const listing = await callApi('POST /listings', { body: { ...body, clientId } });
   // If an earlier try got through, this is its record, without what was changed since.
-  return sent && ['active', 'reserved'].includes(listing.status) ? edit(listing.id, body) : listing;
+  return sent && isOnSale(listing) ? edit(listing.id, body) : listing;
 }
 
 function initialValues({ editing, sellingAgain }: ListingSource): ListingValues {
@@ -48,11 +50,18 @@ export function useListingForm({ editing, sellingAgain }: ListingSource): Listin
     key,
     resolver: zodResolver(listingForm),
     initial: initialValues({ editing, sellingAgain }),
-    async send({ photos, ...details }, attempt) {
-      const paths = await uploads.upload(photos);
-      if (!paths) return false;
-      const body = { ...details, photos: paths };
-      const listing = await (editing ? edit(editing.id, onlyEdited(body, attempt.edited)) : create(body, attempt));
+    async send({ photos, ...details }, { edited, sent, ...ids }) {
+      const bodyWith = (paths: string[]): ListingFields => ({ ...details, photos: paths });
+      const listing = await (editing
+        ? uploads.upload(photos).then((paths) => paths && edit(editing.id, onlyEdited(bodyWith(paths), edited)))
+        : uploads.publish({
+            ...ids,
+            attachments: photos,
+            create: (paths, clientId) => create(bodyWith(paths), clientId, sent),
+            stands: isOnSale,
+          }));
+      if (!listing) return false;
+
       uploads.discard(photos);
       noteListingSaved(listing);
       showToast(editing ? 'Listing saved' : 'Your listing is up');

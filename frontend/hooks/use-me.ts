@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useSessionStore } from '@/stores/session';
 
 type ProfileField = 'handle' | 'displayName' | 'campusId' | 'studyField' | 'year';
-export type Student = Omit<Me, ProfileField> & { [Field in ProfileField]: NonNullable<Me[Field]> };
+type Student = Omit<Me, ProfileField> & { [Field in ProfileField]: NonNullable<Me[Field]> };
 
 /** The signed-in student. For screens that come after Profile setup. */
 export function useMe(): Student {

@@ -8,7 +8,7 @@ import { useSocketEvent } from './use-socket-event';
 /** Lets the first cards have the link to themselves, and a flapping link settle. */
 const CHECK_AFTER_MS = 1000;
 
-export interface NewPosts {
+interface NewPosts {
   /** Posts of the place that the list does not hold yet. */
   ids: string[];
   note(ids: string[]): void;

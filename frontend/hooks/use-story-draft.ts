@@ -44,9 +44,13 @@ export function useStoryDraft(onShared: () => void): StoryDraft {
   }
 
   async function send({ attachment, clientId }: Draft): Promise<void> {
-    const [media] = (await uploads.upload([attachment])) ?? [];
-    if (!media) return;
-    await callApi('POST /stories', { body: { media, clientId } });
+    const story = await uploads.publish({
+      attachments: [attachment],
+      clientId,
+      keepClientId: (renewed) => useStoredDraft.setState({ draft: { attachment, clientId: renewed } }),
+      create: ([media = ''], id) => callApi('POST /stories', { body: { media, clientId: id } }),
+    });
+    if (!story) return;
     void refetchRoutes('GET /stories/authors');
     discard();
     showToast('Your story is up for 24 hours');

@@ -21,7 +21,7 @@ interface Options {
   onSwipe?(distance: Point, released: boolean): void;
 }
 
-export interface Zooming {
+interface Zooming {
   zoom: Zoom;
   /** Around the centre. */
   zoomBy(factor: number): void;

@@ -3,7 +3,7 @@ import type { Device } from '@student-social/contract/devices';
 /** `unavailable` is a browser that has no notifications, or a page that is not served over https. */
 export type PushPermission = 'granted' | 'denied' | 'undetermined' | 'unavailable';
 
-export interface Notice {
+export interface PushNotice {
   title: string;
   body: string;
   /** The chat that a tap opens. A newer notice for it replaces the older one. */
@@ -15,9 +15,9 @@ export interface PushGateway {
   /** Asks for permission if need be. Resolves to this device's token, or to null when refused. */
   register(): Promise<Device | null>;
   /** Hands over each notification that the student opens. Returns a function that stops listening. */
-  onReceive(listener: (opened: Pick<Notice, 'chatId'>) => void): () => void;
+  onReceive(listener: (opened: Pick<PushNotice, 'chatId'>) => void): () => void;
   permission(): Promise<PushPermission>;
-  show(notice: Notice): Promise<void>;
+  show(notice: PushNotice): Promise<void>;
   /** Takes away one chat's notification, or all of them. */
   dismiss(chatId?: string): Promise<void>;
   /** Where the student can undo a refusal, on platforms that let an app go there. */

@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from '@student-social/contract/limits';
 import { tokenize } from 'linkifyjs';
 
-export interface TextPart {
+interface TextPart {
   text: string;
   href?: string;
   handle?: string;

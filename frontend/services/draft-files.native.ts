@@ -16,10 +16,10 @@ function newFile(extension: string): File {
   return fileOf(randomId() + extension);
 }
 
-/** The extension stays, because iOS plays a video only when its name has one. */
+/** Moved, so that a video takes its room once. The extension stays: iOS plays no video without one. */
 export async function keepDraftFile(source: File): Promise<string> {
   const file = newFile(source.extension);
-  await source.copy(file);
+  await source.move(file);
   return file.name;
 }
 

@@ -18,13 +18,16 @@ async function reducePhoto({ uri, width, height, mimeType }: ImagePicker.ImagePi
   const saved = await image.saveAsync({ format, compress: QUALITY });
   context.release();
   image.release();
+  // The picker's own copy, at full size and with its location.
+  new File(uri).delete();
   return saved.uri;
 }
 
 async function prepare(asset: ImagePicker.ImagePickerAsset): Promise<PickedFile> {
   const kind = asset.type === 'video' ? 'video' : 'image';
-  // What the phone cannot decode goes as it is: the server either reads it or says what is wrong.
-  const file = new File(kind === 'video' ? asset.uri : await reducePhoto(asset).catch(() => asset.uri));
+  // What the phone cannot measure or decode goes as it is: the server either reads it or says what is wrong.
+  const reducible = kind === 'image' && asset.width > 0;
+  const file = new File(reducible ? await reducePhoto(asset).catch(() => asset.uri) : asset.uri);
   const durationSec = asset.duration ? asset.duration / 1000 : undefined;
   return { kind, bytes: file.size, durationSec, keep: () => keepDraftFile(file) };
 }

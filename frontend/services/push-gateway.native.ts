@@ -39,7 +39,12 @@ export const pushGateway: PushGateway = {
     return () => subscription.remove();
   },
 
-  permission: async () => (await Notifications.getPermissionsAsync()).status,
+  async permission() {
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android 13 and later say "denied" before anyone has asked. Asking is what makes the channel.
+    const unasked = status === 'denied' && canAskAgain && !(await Notifications.getNotificationChannelAsync(CHANNEL));
+    return unasked ? 'undetermined' : status;
+  },
 
   async show({ title, body, chatId }) {
     await Notifications.scheduleNotificationAsync({

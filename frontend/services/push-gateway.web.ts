@@ -1,5 +1,5 @@
 import offline from '@/constants/offline.json';
-import type { Notice, PushGateway, PushPermission } from '@/lib/push';
+import type { PushNotice, PushGateway, PushPermission } from '@/lib/push';
 import { registerLocalDevice } from './local-device';
 
 /** Chrome on Android shows notifications only through a service worker. A second one would replace the offline copy's. */
@@ -21,7 +21,7 @@ export const pushGateway: PushGateway = {
 
   onReceive(listener) {
     if (!AVAILABLE) return () => {};
-    const handOver = ({ data }: MessageEvent<Pick<Notice, 'chatId'>>): void => listener(data);
+    const handOver = ({ data }: MessageEvent<Pick<PushNotice, 'chatId'>>): void => listener(data);
     navigator.serviceWorker.addEventListener('message', handOver);
     return () => navigator.serviceWorker.removeEventListener('message', handOver);
   },

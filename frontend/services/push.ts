@@ -1,13 +1,6 @@
-import type { Message } from '@student-social/contract/chats';
-import { chatSubject, chatTitle, previewOf } from '@/lib/thread';
 import { usePushStore } from '@/stores/push';
-import { onAccountChange } from './account-storage';
-import { cachedChat } from './chat-cache';
 import { callApi } from './http';
 import { pushGateway } from './push-gateway';
-
-// Notifications quote messages, so they must not outlive the session.
-onAccountChange({ close: () => pushGateway.dismiss() });
 
 async function register(): Promise<void> {
   const device = await pushGateway.register();
@@ -15,7 +8,7 @@ async function register(): Promise<void> {
   if (device) void callApi('POST /me/devices', { body: device }).catch(() => undefined);
 }
 
-async function wantedAnd(permission: 'granted' | 'undetermined'): Promise<boolean> {
+export async function wantedAnd(permission: 'granted' | 'undetermined'): Promise<boolean> {
   return usePushStore.getState().wanted && (await pushGateway.permission()) === permission;
 }
 
@@ -33,12 +26,4 @@ export async function renewPushToken(): Promise<void> {
 /** For the moment a student first has a reply to wait for. Whoever has answered before is not asked again. */
 export async function offerNotifications(): Promise<void> {
   if (await wantedAnd('undetermined')) await register();
-}
-
-export async function notifyOfMessage(message: Message): Promise<void> {
-  if (!(await wantedAnd('granted'))) return;
-  const { chatId } = message;
-  const chat = cachedChat(chatId) ?? (await callApi('GET /chats/:id', { params: { id: chatId } }));
-  const title = [chatTitle(chat), chatSubject(chat)].filter(Boolean).join(' · ');
-  await pushGateway.show({ title, body: previewOf(message), chatId });
 }

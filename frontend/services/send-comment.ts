@@ -23,9 +23,11 @@ export async function sendComment(comment: UnansweredComment): Promise<{ id?: st
   underWay.delete(body.clientId);
   if (useSessionStore.getState().me?.id !== authorId) return {};
 
-  if (!id) restoreCommentDraft(postId, body);
+  const gone = failedWith(failure, 'not_found');
+  // An earlier try may have arrived and been deleted, so the next one must not ask for that again.
+  if (!id) restoreCommentDraft(postId, gone ? { text: body.text } : body);
   useUnansweredComments.setState({ comments: othersThan(body.clientId) });
-  if (id || failedWith(failure, 'not_found')) void rereadConversation(postId);
+  if (id || gone) void rereadConversation(postId);
   return id ? { id } : { problem: `Your comment wasn't sent. ${messageOf(failure)}` };
 }
 

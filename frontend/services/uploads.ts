@@ -14,7 +14,7 @@ import { mediaUrl } from './media-address';
 const STALLED_AFTER_MS = 60_000;
 const POLL_MS = 1000;
 
-export interface UploadRun {
+interface UploadRun {
   purpose: MediaPurpose;
   signal: AbortSignal;
   /** From 0 to 1. It stays at 1 while the server compresses a video. */

@@ -29,7 +29,8 @@ export function createAccountStore<State extends object>(
       name,
       version: 1,
       storage: createJSONStorage(() => storage),
-      merge: (stored, current) => ({ ...current, ...(stored as State | undefined), restored: true }),
+      // Not over the present state, which a late answer to the last student may have written to.
+      merge: (stored) => ({ ...initial, ...(stored as State | undefined), restored: true }),
       skipHydration: true,
     }),
   );

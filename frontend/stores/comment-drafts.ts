@@ -8,9 +8,8 @@ export interface CommentDraft {
 
 export const useCommentDrafts = createAccountStore<{ byPost: Partial<Record<string, CommentDraft>> }>(
   'comment-drafts',
-  {
-    byPost: {},
-  },
+  { byPost: {} },
+  { followOtherTabs: true },
 );
 
 export function keepCommentDraft(postId: string, draft: CommentDraft): void {

@@ -9,9 +9,11 @@ export interface FormDraft {
 }
 
 /** Unfinished listings and events, by a key that names the form and the record it began from. */
-export const useFormDraftStore = createAccountStore<{ drafts: Record<string, FormDraft> }>('form-drafts', {
-  drafts: {},
-});
+export const useFormDraftStore = createAccountStore<{ drafts: Record<string, FormDraft> }>(
+  'form-drafts',
+  { drafts: {} },
+  { followOtherTabs: true },
+);
 
 export function keepFormDraft(key: string, draft: FormDraft): void {
   useFormDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));

@@ -1,5 +1,6 @@
 import type { ReportTarget } from '@student-social/contract/enums';
 import { create } from 'zustand';
+import { onAccountChange } from '@/services/account-storage';
 
 export interface Reported {
   targetType: ReportTarget;
@@ -8,3 +9,5 @@ export interface Reported {
 
 /** What the report sheet is open for. */
 export const useReportTargetStore = create<{ target: Reported | null }>(() => ({ target: null }));
+
+onAccountChange({ close: () => useReportTargetStore.setState({ target: null }) });

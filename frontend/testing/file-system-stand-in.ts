@@ -31,8 +31,9 @@ export class File extends Directory {
   get size() {
     return disk.get(this.uri);
   }
-  async copy(target) {
+  async move(target) {
     disk.set(target.uri, this.size);
+    disk.delete(this.uri);
   }
   upload(url, options) {
     return send(this.uri, url, options);

@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, timeoutManager } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
+import { closeAccount } from '@/services/account-storage';
 import { queryClient } from '@/services/query-client';
 import { useSessionStore } from '@/stores/session';
 
@@ -24,12 +25,15 @@ export const SAMPLE_ME = {
   createdAt: '2027-01-01T00:00:00.000Z',
 };
 
-// A two-week timer would keep the test process alive.
-queryClient.setDefaultOptions({
-  queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
-  mutations: { gcTime: Infinity },
+// The cache's timers (two weeks to forget a query, a second between writes to the device) would keep the process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (run, delay) => setTimeout(run, delay).unref(),
+  setInterval: (run, delay) => setInterval(run, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
 });
 afterEach(() => queryClient.clear());
+afterAll(() => closeAccount({ erase: false }));
 
 /** Answers the app's requests from `{ 'GET /campuses': reply }`. A reply may be a function of the URL and options. */
 export function answerRequests(replies) {
