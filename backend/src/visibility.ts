@@ -24,8 +24,8 @@ import {
 } from './db/schema/index.ts';
 import type { Account } from './sessions.ts';
 
-/** A student's id, or its placeholder in a prepared query. */
-export type ViewerId = string | Placeholder;
+/** A student's id, or what stands for it in a prepared query. */
+export type ViewerId = string | Placeholder | SQL;
 
 const all = (...conditions: (SQL | undefined)[]): SQL => and(...conditions) as SQL;
 const anyOf = (...conditions: (SQL | undefined)[]): SQL => or(...conditions) as SQL;

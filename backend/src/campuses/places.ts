@@ -1,17 +1,17 @@
 import type { Place } from '@student-social/contract/common';
-import { and, eq, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../db/database.ts';
 import { campuses } from '../db/schema/index.ts';
 import { invalidField } from '../errors.ts';
 
 /** Of a row of `campuses`. An institution answers to its short name and its full one. */
-export function isOfInstitution(name: string | Placeholder): SQL {
+export function isOfInstitution(name: string | SQL): SQL {
   return sql`lower(${name}) in (lower(${campuses.institutionShort}), lower(${campuses.institution}))`;
 }
 
 /** Of a row of `campuses`. */
-export function isInTown(name: string | Placeholder): SQL {
+export function isInTown(name: string | SQL): SQL {
   return sql`lower(${name}) = lower(${campuses.town})`;
 }
 

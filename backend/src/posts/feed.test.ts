@@ -6,6 +6,7 @@ import { serverForFile } from '../../testing/per-file.ts';
 import { insertBlock, insertPost } from '../../testing/rows.ts';
 import type { TestStudent } from '../../testing/server.ts';
 import { posts, users } from '../db/schema/index.ts';
+import { feedPage } from './feed.ts';
 
 const server = await serverForFile();
 const { ctx } = server;
@@ -103,6 +104,39 @@ describe('who sees what', () => {
     }
     expect(await textsAt(`/users/${blocked.id}/posts`, blocker)).toEqual([]);
     expect((await blocked.get(`/posts/${hiddenFromBlocked.id}`)).status).toBe(404);
+  });
+
+  test("pages that share a statement hold each student's own blocks, reaction, save, place and cursor", async () => {
+    const wary = await server.student({ campusId: 'unam-main' });
+    const older = await insertPost(ctx, nust, { text: 'nust' });
+    await insertPost(ctx, rundu, { text: 'rundu' });
+    await insertBlock(ctx, wary, rundu);
+    await reader.put(`/posts/${older.id}/reaction`, { type: 'love' });
+    await wary.put(`/me/saved/post/${older.id}`);
+    const cursor = (await nust.get<Page<Post>>('/posts?limit=1')).body.nextCursor!;
+
+    const pageFor = async ({ id }: TestStudent, query = {}) => {
+      const viewer = { id, sessionId: '', campusId: '', isModerator: false };
+      const { items } = (await feedPage(ctx, viewer, { limit: 20, ...query })) as Page<Post>;
+      return items.map(({ text, myReaction, saved }) => `${text} ${myReaction} ${saved}`);
+    };
+    expect(
+      await Promise.all([
+        pageFor(reader),
+        pageFor(wary),
+        pageFor(nust, { cursor }),
+        pageFor(reader, { town: 'Rundu' }),
+        pageFor(wary, { town: 'Rundu' }),
+        pageFor(wary, { institution: 'NUST' }),
+      ]),
+    ).toEqual([
+      ['rundu null false', 'nust love false'],
+      ['nust null true'],
+      ['nust null false'],
+      ['rundu null false'],
+      [],
+      ['nust null true'],
+    ]);
   });
 
   test.each(['suspended', 'deleted'] as const)("a %s student's posts are missing", async (status) => {

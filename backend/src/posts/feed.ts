@@ -4,23 +4,26 @@ import type { PostOrRemoved } from '@student-social/contract/posts';
 import { and, desc, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { isInTown, isOfInstitution } from '../campuses/places.ts';
 import type { Context } from '../context.ts';
-import { decodeCursor, toPage } from '../db/paging.ts';
+import { batched } from '../db/batched.ts';
+import { pageValues, toPage } from '../db/paging.ts';
 import { preparedOnce } from '../db/prepared.ts';
 import { campuses, posts, profiles } from '../db/schema/index.ts';
 import { notFound } from '../errors.ts';
 import type { Viewer } from '../sessions.ts';
 import { isActive, postReadable } from '../visibility.ts';
-import { selectPosts, toPost } from './records.ts';
+import { selectPosts, toPost, type PostRow } from './records.ts';
 
-const viewerId = sql.placeholder('viewerId');
-const position = sql`${sql.placeholder('time')}::timestamptz, ${sql.placeholder('id')}::uuid`;
+/** One row for each page that is asked for. Its key is the JSON of its values. */
+const ASKED = sql`unnest((select ${sql.placeholder('keys')}::text[])) key, json_to_record(key::json)
+  as asked("viewerId" uuid, time timestamptz, id uuid, "authorId" uuid, "campusId" text, institution text, town text)`;
+const viewerId = sql`asked."viewerId"`;
+const position = sql`asked.time, asked.id`;
 const readableAfterCursor = sql`(${posts.createdAt}, ${posts.id}) < (${position}) and ${postReadable(viewerId)}`;
 const NEWEST_FIRST = [desc(posts.createdAt), desc(posts.id)];
-const BEFORE_FIRST_PAGE = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
 
-function ifGiven(name: keyof Place, condition: (value: Placeholder) => SQL): SQL {
-  const value = sql.placeholder(name);
-  return sql`(${value}::text is null or ${condition(value)})`;
+function ifGiven(name: keyof Place, condition: (value: SQL) => SQL): SQL {
+  const value = sql`asked.${sql.identifier(name)}`;
+  return sql`(${value} is null or ${condition(value)})`;
 }
 
 /**
@@ -43,26 +46,36 @@ function newestInPlace(rows: number): SQL {
     order by newest.created_at desc, newest.id desc limit ${limit}))`;
 }
 
-/** The limit is written into the statement: with a parameter there, PostgreSQL plans it again on every request. */
+/**
+ * Pages that are asked for at the same moment share one statement, and each comes back as one JSON value: sending a
+ * statement and mapping its columns cost Node more than the rest of a page. The limit is written into the statement,
+ * because with a parameter there PostgreSQL plans it again each time.
+ */
 function pageStatement(name: string, condition: (rows: number) => SQL | undefined) {
-  const ofSize = (size: number) =>
-    preparedOnce((db) =>
-      selectPosts(db, viewerId)
+  function ofSize(size: number) {
+    const statement = preparedOnce((db) => {
+      const page = selectPosts(db, viewerId)
         .where(condition(size + 1))
         .orderBy(...NEWEST_FIRST)
-        .limit(sql.raw(String(size + 1)) as unknown as Placeholder)
-        .prepare(`${name}_${size}`),
-    );
+        .limit(sql.raw(String(size + 1)) as unknown as Placeholder);
+      const rows = sql<PostRow[] | null>`(select json_agg(post) from ${page} page)`;
+      return db
+        .select({ key: sql<string>`key`, rows })
+        .from(ASKED)
+        .prepare(`${name}_${size}`);
+    });
+    return batched((db, keys) => statement(db).execute({ keys }));
+  }
   const [usual, largest] = [ofSize(PAGE_SIZE.default), ofSize(PAGE_SIZE.max)];
 
-  return async ({ db }: Context, viewer: Viewer, { cursor, limit }: PageQuery, values?: object) => {
-    const [time, id] = cursor ? decodeCursor(cursor) : BEFORE_FIRST_PAGE;
-    const statement = limit <= PAGE_SIZE.default ? usual : largest;
-    const rows = await statement(db).execute({ ...values, viewerId: viewer.id, time, id });
+  return async ({ db }: Context, viewer: Viewer, query: PageQuery, values?: object) => {
+    const { limit } = query;
+    const read = limit <= PAGE_SIZE.default ? usual : largest;
+    const answer = await read(db, JSON.stringify({ ...values, ...pageValues(query), viewerId: viewer.id }));
     return toPage(
-      rows,
+      answer?.rows ?? [],
       limit,
-      ({ post }) => [new Date(post.createdAt), post.id],
+      (row) => [new Date(row.createdAt), row.id],
       (row) => toPost(viewer, row),
     );
   };
@@ -71,7 +84,7 @@ function pageStatement(name: string, condition: (rows: number) => SQL | undefine
 const pageOfAll = pageStatement('posts_everywhere', () => readableAfterCursor);
 const pageOfPlace = pageStatement('posts_in_place', newestInPlace);
 const pageOfAuthor = pageStatement('posts_by_author', () =>
-  and(eq(posts.authorId, sql.placeholder('authorId')), readableAfterCursor),
+  and(eq(posts.authorId, sql`asked."authorId"`), readableAfterCursor),
 );
 
 export function feedPage(ctx: Context, viewer: Viewer, query: PageQuery & Place): Promise<Page<PostOrRemoved>> {
