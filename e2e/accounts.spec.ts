@@ -2,8 +2,10 @@ import { eq } from 'drizzle-orm';
 import { storePassword } from '../backend/src/accounts/passwords.ts';
 import { sessions, users } from '../backend/src/db/schema/index.ts';
 import { chatBetween, say } from '../backend/testing/chats.ts';
+import { sampleImage } from '../backend/testing/media.ts';
 import { insertListing, insertPost } from '../backend/testing/rows.ts';
-import { button, expect, test, textOn } from './support/fixtures.ts';
+import { button, expect, field, test, textOn } from './support/fixtures.ts';
+import { chooseAvatar } from './support/media.ts';
 import { enterCode, fill, openSettings, signIn, signOut } from './support/sign-in.ts';
 
 const STORED = 'JSON.stringify([document.cookie, localStorage, sessionStorage])';
@@ -37,6 +39,15 @@ test('acceptance check 1: a fresh account gets Profile setup, and then an empty 
   await page.getByRole('radio', { name: '2' }).click();
   await button(page, 'Save').click();
   await expect(page.getByRole('alert').filter({ hasText: 'Choose a campus' })).toBeVisible();
+
+  await test.step('what was entered outlasts a reload', async () => {
+    await chooseAvatar(button(page, 'Add photo'), await sampleImage());
+    await expect(button(page, 'Change photo')).toBeVisible();
+    await page.reload();
+    await expect(field(page, 'Display name')).toHaveValue('Ndapewa Shikongo');
+    await expect(page.getByRole('radio', { name: '2' })).toBeChecked();
+    await expect(button(page, 'Change photo')).toBeVisible();
+  });
 
   await button(page, 'Campus').click();
   await fill(page, 'Search campuses', 'unam rundu');

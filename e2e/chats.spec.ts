@@ -46,16 +46,16 @@ test('acceptance check 8: Message seller on different days opens the same chat, 
   const thumbnail = pinned.getByRole('img', { name: 'Photo of Calculator' }).last();
   await expect(thumbnail).toBeVisible();
   await expect(thumbnail).not.toHaveJSProperty('naturalWidth', 0);
-  await expect(button(page, 'Reserve')).toHaveCount(0);
+  await expect(button(page, 'Mark reserved')).toHaveCount(0);
   expect(await buyer.all('/chats')).toHaveLength(1);
 
   await test.step('the seller reserves and sells from the chat, and the buyer sees each step', async () => {
     const selling = await open(seller, `/listings/${listingId}/chats`);
     await button(selling, /Is it still for sale\?, 1 unread/).click();
-    await button(selling, 'Reserve').click();
+    await button(selling, 'Mark reserved').click();
     await expect(pinned).toContainText('Reserved');
-    await button(selling, 'Sold').click();
     await button(selling, 'Mark sold').click();
+    await button(selling.getByRole('dialog'), 'Mark sold').click();
     await expect(pinned).toContainText('Sold');
     await expect(messageBox(page)).toHaveCount(0);
   });

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { eq } from 'drizzle-orm';
-import { profiles, users } from '../backend/src/db/schema/index.ts';
+import { listings, profiles, users } from '../backend/src/db/schema/index.ts';
 import { insertListing, insertPost } from '../backend/testing/rows.ts';
+import { NARROW } from './support/audit.ts';
 import { button, expect, shown, test, textOn } from './support/fixtures.ts';
 import { listingRow, tab } from './support/profile.ts';
 import { scrollIntoSight } from './support/scrolling.ts';
@@ -104,6 +105,7 @@ test('acceptance check 9: an item goes from listed to sold, as both profiles sho
 });
 
 test('the header scrolls away, the tabs stay, and each tab keeps its place', async ({ server, open }) => {
+  const { db } = server.ctx;
   const me = await server.student();
   for (let number = 45; number > 0; number--) {
     await insertPost(server.ctx, me, { text: `Post ${number}` });
@@ -139,10 +141,26 @@ test('the header scrolls away, the tabs stay, and each tab keeps its place', asy
   await tab(page, 'Listings').click();
   await expect.poll(() => item.boundingBox()).toEqual(itemPlace);
 
+  await test.step('a list of several pages is read again on return, once it has aged', async () => {
+    await db.update(listings).set({ priceCents: 99_900 }).where(eq(listings.title, 'Item 25.'));
+    await page.clock.setSystemTime(Date.now() + 10 * 60_000);
+    await returnToProfile(page);
+    await expect(item).toContainText('N$ 999');
+  });
+
   await tab(page, 'Profile').click();
   await expect(button(page, 'Edit profile')).toBeInViewport();
   await page.reload();
   await expect(tab(page, 'Listings')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('on a small phone, choosing a list slides the header away to show it', async ({ server, open }) => {
+  const me = await server.student();
+  await insertListing(server.ctx, me, { title: 'Desk lamp' });
+  const page = await open(me, '/profile', { viewport: NARROW });
+  await button(page, '1 on sale').click();
+  await expect(button(page, 'Mark sold')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Edit profile')).not.toBeInViewport();
 });
 
 test("another student's profile opens by link, and closes through a block", async ({ server, open }) => {

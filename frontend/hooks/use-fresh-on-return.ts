@@ -1,13 +1,19 @@
 import type { RouteKey } from '@student-social/contract/routes';
 import { useIsFocused } from '@react-navigation/native';
+import type { Query } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { refetchIfAged, takesOneRequest } from '@/services/cache';
-import { queryClient, queryKeyOf } from '@/services/query-client';
+import { AGED_AFTER_MS, queryClient, queryKeyOf } from '@/services/query-client';
 import { useAppActive } from './use-app-active';
+
+function worthRereading(query: Query): boolean {
+  return takesOneRequest(query) || query.isStaleByTime(AGED_AFTER_MS);
+}
 
 /**
  * Fetches a route again whenever the student comes back to it. Screens stay mounted under others,
- * and other students change what a profile shows.
+ * and other students change what a profile shows. A list of several pages costs a request for each, so it waits
+ * until it has aged.
  */
 export function useFreshOnReturn(
   route: RouteKey,
@@ -16,7 +22,7 @@ export function useFreshOnReturn(
   const inView = useIsFocused() && shown;
   const refetch = useEffectEvent(() => {
     const queryKey = queryKeyOf(route, params && { params });
-    void queryClient.invalidateQueries({ queryKey, predicate: takesOneRequest }, { cancelRefetch: false });
+    void queryClient.invalidateQueries({ queryKey, predicate: worthRereading }, { cancelRefetch: false });
   });
   useEffect(() => {
     if (inView) refetch();

@@ -48,3 +48,8 @@ export const FIXED_LABEL: TextStyle = { fontSize: 11, lineHeight: 14, fontWeight
 
 /** The student's text size, as it was when the app started, is too large for words to share a line. */
 export const LARGE_TEXT = TEXT_SCALE >= 1.5;
+
+/** A `numberOfLines` that holds about as many words with large text. */
+export function lines(count: number): number {
+  return LARGE_TEXT ? 2 * count : count;
+}

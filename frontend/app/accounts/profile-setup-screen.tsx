@@ -6,9 +6,19 @@ import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/use-me';
 import { useProfileForm } from '@/hooks/use-profile-form';
 import { useSignOut } from '@/hooks/use-sign-out';
+import { useSetupDraftStore } from '@/stores/setup-draft';
+
+function SetupForm(): ReactElement {
+  const profile = useProfileForm(useMe());
+  return (
+    <ProfileFields profile={profile}>
+      <Text tone="muted">One last step. This is how other students will know you, and you can change it later.</Text>
+    </ProfileFields>
+  );
+}
 
 export function ProfileSetupView(): ReactElement {
-  const profile = useProfileForm(useMe());
+  const restored = useSetupDraftStore((state) => state.restored);
   const signOut = useSignOut();
   return (
     <Screen
@@ -16,9 +26,7 @@ export function ProfileSetupView(): ReactElement {
       back={false}
       actions={<IconButton icon="log-out-outline" color="surface" label="Sign out" onPress={() => void signOut()} />}
     >
-      <ProfileFields profile={profile}>
-        <Text tone="muted">One last step. This is how other students will know you, and you can change it later.</Text>
-      </ProfileFields>
+      {restored && <SetupForm />}
     </Screen>
   );
 }

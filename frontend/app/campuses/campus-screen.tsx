@@ -5,9 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CampusCard } from '@/components/campuses/campus-card';
 import { FeedList } from '@/components/feed/feed-list';
-import { CampusStudents } from '@/components/people/campus-students';
+import { StudentList } from '@/components/people/student-list';
+import { LoadedPage, Unavailable } from '@/components/shell/loaded-page';
 import { Screen } from '@/components/shell/screen';
-import { EmptyState, Loaded } from '@/components/ui/states';
+import { EmptyState } from '@/components/ui/states';
 import { TabStrip } from '@/components/ui/tab-strip';
 import { useCampus, useCampusesQuery } from '@/hooks/use-campuses';
 import { useGoToTab } from '@/hooks/use-go';
@@ -16,6 +17,16 @@ import { campusName } from '@/lib/campus-name';
 import type { ScreenProps } from '@/lib/screens';
 import { usePlaceStore } from '@/stores/places';
 import { layout } from '@/styles/primitives';
+
+function NoStudents(): ReactElement {
+  return (
+    <EmptyState
+      icon="people-outline"
+      title="No students here yet"
+      message="Know someone on this campus? Tell them to join."
+    />
+  );
+}
 
 function CampusTabs({ campus }: { campus: Campus }): ReactElement {
   const goToTab = useGoToTab();
@@ -47,7 +58,7 @@ function CampusTabs({ campus }: { campus: Campus }): ReactElement {
           header={<CampusCard campus={campus} />}
           onWiden={showOnHome}
         />
-        {tab === 'students' && <CampusStudents campusId={campus.id} />}
+        {tab === 'students' && <StudentList query={{ campusId: campus.id }} empty={<NoStudents />} />}
       </View>
     </>
   );
@@ -58,15 +69,15 @@ export function CampusView({ route }: ScreenProps<'Campus'>): ReactElement {
   const campus = useCampus(route.params.id);
   return (
     <Screen title={campus ? campusName(campus) : 'Campus'}>
-      <Loaded query={campuses}>
+      <LoadedPage query={campuses}>
         {() =>
           campus ? (
             <CampusTabs key={campus.id} campus={campus} />
           ) : (
-            <EmptyState icon="school-outline" title="This campus isn't on our list" />
+            <Unavailable icon="school-outline" title="This campus isn't on our list" />
           )
         }
-      </Loaded>
+      </LoadedPage>
     </Screen>
   );
 }

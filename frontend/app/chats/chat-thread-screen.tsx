@@ -2,11 +2,11 @@ import type { Chat } from '@student-social/contract/chats';
 import { Fragment, type ReactElement } from 'react';
 import { ClosedNotice } from '@/components/chats/closed-notice';
 import { MessageComposer } from '@/components/chats/message-composer';
-import { MessageList } from '@/components/chats/message-list';
+import { MessageList, ThreadSkeleton } from '@/components/chats/message-list';
 import { PinnedListing } from '@/components/chats/pinned-listing';
+import { LoadedPage } from '@/components/shell/loaded-page';
 import { Screen } from '@/components/shell/screen';
 import { IconButton } from '@/components/ui/icon-button';
-import { Loaded } from '@/components/ui/states';
 import { useChatById } from '@/hooks/use-chats';
 import { useGo } from '@/hooks/use-go';
 import { blockAction, reportAction, unblockAction } from '@/hooks/use-safety';
@@ -33,7 +33,7 @@ export function ChatThreadView({ route }: ScreenProps<'ChatThread'>): ReactEleme
       title={query.data ? chatTitle(query.data) : 'Chat'}
       actions={query.data && <ChatOptions chat={query.data} />}
     >
-      <Loaded query={query}>
+      <LoadedPage query={query} skeleton={<ThreadSkeleton />}>
         {(chat) => (
           // Going from one chat to another reuses this screen.
           <Fragment key={chat.id}>
@@ -42,7 +42,7 @@ export function ChatThreadView({ route }: ScreenProps<'ChatThread'>): ReactEleme
             {chat.closed ? <ClosedNotice chat={chat} /> : <MessageComposer chatId={chat.id} />}
           </Fragment>
         )}
-      </Loaded>
+      </LoadedPage>
     </Screen>
   );
 }

@@ -2,19 +2,19 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Chat } from '@student-social/contract/chats';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { ChatRow } from '@/components/chats/chat-row';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { Button } from '@/components/ui/button';
+import { ListTitle } from '@/components/ui/list-title';
 import { PagedList } from '@/components/ui/paged-list';
+import { RowsSkeleton } from '@/components/ui/skeleton';
 import { EmptyState } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import { useChatList } from '@/hooks/use-chats';
 import { useGo } from '@/hooks/use-go';
-import { space } from '@/styles/tokens';
 
 export function ChatsView(): ReactElement {
   const go = useGo();
+  const chats = useChatList();
   const list = useRef<FlashListRef<Chat>>(null);
   useScrollToTop(list);
 
@@ -22,14 +22,10 @@ export function ChatsView(): ReactElement {
     <TabScreen>
       <PagedList
         ref={list}
-        list={useChatList()}
-        skeleton="row"
+        list={chats}
+        skeleton={<RowsSkeleton />}
         renderItem={({ item }) => <ChatRow chat={item} />}
-        ListHeaderComponent={
-          <Text role="heading" aria-level={2} variant="heading" tone="teal" style={styles.title}>
-            Chats
-          </Text>
-        }
+        ListHeaderComponent={<ListTitle list={chats}>Chats</ListTitle>}
         empty={
           <EmptyState
             icon="chatbubbles-outline"
@@ -43,5 +39,3 @@ export function ChatsView(): ReactElement {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({ title: { paddingBottom: space.md } });

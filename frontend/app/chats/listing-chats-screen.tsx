@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ChatRow } from '@/components/chats/chat-row';
 import { Screen } from '@/components/shell/screen';
 import { PagedList } from '@/components/ui/paged-list';
+import { RowsSkeleton } from '@/components/ui/skeleton';
 import { EmptyState } from '@/components/ui/states';
 import { useChatList } from '@/hooks/use-chats';
 import type { ScreenProps } from '@/lib/screens';
@@ -11,7 +12,7 @@ export function ListingChatsView({ route }: ScreenProps<'ListingChats'>): ReactE
     <Screen title="Enquiries">
       <PagedList
         list={useChatList(route.params.id)}
-        skeleton="row"
+        skeleton={<RowsSkeleton />}
         renderItem={({ item }) => <ChatRow chat={item} />}
         empty={
           <EmptyState

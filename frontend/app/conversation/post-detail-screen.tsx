@@ -1,9 +1,8 @@
 import { isRemoved } from '@student-social/contract/removed';
 import type { ReactElement } from 'react';
 import { PostThread } from '@/components/conversation/post-thread';
-import { PostCard } from '@/components/posts/post-card';
-import { Screen, ScrollBody } from '@/components/shell/screen';
-import { Loaded } from '@/components/ui/states';
+import { LoadedPage, RemovedPage } from '@/components/shell/loaded-page';
+import { Screen } from '@/components/shell/screen';
 import { useLivePost } from '@/hooks/use-live-post';
 import type { ScreenProps } from '@/lib/screens';
 
@@ -11,17 +10,9 @@ export function PostDetailView({ route }: ScreenProps<'PostDetail'>): ReactEleme
   const query = useLivePost(route.params.id);
   return (
     <Screen title="Post">
-      <Loaded query={query}>
-        {(post) =>
-          isRemoved(post) ? (
-            <ScrollBody>
-              <PostCard post={post} />
-            </ScrollBody>
-          ) : (
-            <PostThread key={post.id} post={post} />
-          )
-        }
-      </Loaded>
+      <LoadedPage query={query}>
+        {(post) => (isRemoved(post) ? <RemovedPage /> : <PostThread key={post.id} post={post} />)}
+      </LoadedPage>
     </Screen>
   );
 }

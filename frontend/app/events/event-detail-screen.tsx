@@ -10,13 +10,14 @@ import { Thumbnail } from '@/components/media/media-image';
 import { Byline } from '@/components/people/byline';
 import { DescriptionCard } from '@/components/posts/description-card';
 import { SaveButton } from '@/components/saved/save-button';
+import { LoadedPage, RemovedPage } from '@/components/shell/loaded-page';
 import { Screen, ScrollBody } from '@/components/shell/screen';
 import { Button } from '@/components/ui/button';
 import { Fact } from '@/components/ui/fact';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
-import { EmptyState, Loaded } from '@/components/ui/states';
+import { DetailSkeleton } from '@/components/ui/skeleton';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useDetail } from '@/hooks/use-detail';
@@ -123,11 +124,9 @@ export function EventDetailView({ route }: ScreenProps<'EventDetail'>): ReactEle
   const { data, error } = query;
   return (
     <Screen title="Event" actions={data && !error && !isRemoved(data) && <HeaderActions event={data} />}>
-      <Loaded query={query}>
-        {(event) =>
-          isRemoved(event) ? <EmptyState icon="eye-off-outline" title="Content removed" /> : <EventBody event={event} />
-        }
-      </Loaded>
+      <LoadedPage query={query} skeleton={<DetailSkeleton />}>
+        {(event) => (isRemoved(event) ? <RemovedPage /> : <EventBody event={event} />)}
+      </LoadedPage>
     </Screen>
   );
 }

@@ -3,8 +3,8 @@ import { isRemoved } from '@student-social/contract/removed';
 import type { ReactElement } from 'react';
 import { EventEditor } from '@/components/events/event-editor';
 import { WithDrafts } from '@/components/shell/draft-frame';
+import { LoadedPage, RemovedPage, Unavailable } from '@/components/shell/loaded-page';
 import { Screen } from '@/components/shell/screen';
-import { EmptyState, Loaded } from '@/components/ui/states';
 import { useDetail } from '@/hooks/use-detail';
 import { useMe } from '@/hooks/use-me';
 import type { ScreenProps } from '@/lib/screens';
@@ -17,14 +17,14 @@ function OwnEvent({ id }: { id: string }): ReactElement {
   const me = useMe();
   const query = useDetail('GET /events/:id', id);
   return (
-    <Loaded query={query}>
+    <LoadedPage query={query}>
       {(event) => {
-        if (isRemoved(event)) return <EmptyState icon="eye-off-outline" title="Content removed" />;
+        if (isRemoved(event)) return <RemovedPage />;
         if (event.organiserId !== me.id)
-          return <EmptyState icon="lock-closed-outline" title="Only the organiser can change this event" />;
+          return <Unavailable icon="lock-closed-outline" title="Only the organiser can change this event" />;
         return <Editor editing={event} />;
       }}
-    </Loaded>
+    </LoadedPage>
   );
 }
 

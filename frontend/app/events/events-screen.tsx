@@ -9,9 +9,9 @@ import { TabScreen } from '@/components/shell/tab-screen';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { FilterChips } from '@/components/ui/filter-chips';
+import { ListTitle } from '@/components/ui/list-title';
 import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import { useFreshOnceAged } from '@/hooks/use-fresh-on-return';
 import { useGo } from '@/hooks/use-go';
 import { useListTop } from '@/hooks/use-list-top';
@@ -46,22 +46,18 @@ export function EventsView({ route }: ScreenProps<'Events'>): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      <Text role="heading" aria-level={2} variant="heading" tone="teal">
-        Upcoming events
-      </Text>
-      <View>
-        <FilterChips values={EVENT_CATEGORIES} value={filters.category} onChange={(category) => narrow({ category })} />
-        <ChipRow>
-          <PlaceChip value={place} onChange={setPlace} />
-          <DayChip value={filters.date} onChange={(date) => narrow({ date })} />
-          <Chip
-            icon="person-outline"
-            label="Mine"
-            selected={filters.mine !== undefined}
-            onPress={() => narrow({ mine: filters.mine ? undefined : 'true' })}
-          />
-        </ChipRow>
-      </View>
+      <ListTitle list={list}>Upcoming events</ListTitle>
+      <FilterChips values={EVENT_CATEGORIES} value={filters.category} onChange={(category) => narrow({ category })} />
+      <ChipRow>
+        <PlaceChip value={place} onChange={setPlace} />
+        <DayChip value={filters.date} onChange={(date) => narrow({ date })} />
+        <Chip
+          icon="person-outline"
+          label="Mine"
+          selected={filters.mine !== undefined}
+          onPress={() => narrow({ mine: filters.mine ? undefined : 'true' })}
+        />
+      </ChipRow>
     </View>
   );
 
@@ -94,4 +90,4 @@ export function EventsView({ route }: ScreenProps<'Events'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.xs, paddingBottom: space.sm } });
+const styles = StyleSheet.create({ header: { paddingBottom: space.sm } });

@@ -14,7 +14,7 @@ import { useComposer, type Composer } from '@/hooks/use-composer';
 import { useMe } from '@/hooks/use-me';
 import { useOnline } from '@/hooks/use-online';
 import { layout } from '@/styles/primitives';
-import { sizes, space } from '@/styles/tokens';
+import { sizes, lines, space } from '@/styles/tokens';
 
 function PostingAs(): ReactElement {
   const me = useMe();
@@ -22,7 +22,7 @@ function PostingAs(): ReactElement {
     <View style={[layout.row, styles.author]}>
       <Avatar person={me} />
       <View style={layout.fill}>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={lines(1)}>
           {me.displayName}
         </Text>
         <View style={layout.wrap}>

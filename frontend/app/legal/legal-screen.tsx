@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NotFoundView } from '@/app/navigation/not-found-screen';
 import { Screen, ScrollBody } from '@/components/shell/screen';
+import { Bone, Skeleton } from '@/components/ui/skeleton';
 import { Loaded } from '@/components/ui/states';
 import { SectionTitle, Text } from '@/components/ui/text';
 import { LEGAL_PAGE_NAMES, LEGAL_PAGES } from '@/constants/legal';
@@ -14,7 +15,14 @@ function OperatorContact(): ReactElement {
   return (
     <View style={[layout.card, styles.section]}>
       <SectionTitle>Contact</SectionTitle>
-      <Loaded query={useApi('GET /operator')}>
+      <Loaded
+        query={useApi('GET /operator')}
+        skeleton={
+          <Skeleton>
+            <Bone width="70%" />
+          </Skeleton>
+        }
+      >
         {({ contact }) => (
           <Text selectable>
             {contact === null

@@ -9,11 +9,12 @@ import { ListingPhotos } from '@/components/marketplace/listing-photos';
 import { Byline } from '@/components/people/byline';
 import { DescriptionCard } from '@/components/posts/description-card';
 import { SaveButton } from '@/components/saved/save-button';
+import { LoadedPage, RemovedPage } from '@/components/shell/loaded-page';
 import { Screen, ScrollBody } from '@/components/shell/screen';
 import { Fact } from '@/components/ui/fact';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
-import { EmptyState, Loaded } from '@/components/ui/states';
+import { DetailSkeleton } from '@/components/ui/skeleton';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useDetail } from '@/hooks/use-detail';
@@ -129,15 +130,9 @@ export function ListingDetailView({ route }: ScreenProps<'ListingDetail'>): Reac
   const { data, error } = query;
   return (
     <Screen title="Listing" actions={data && !error && !isRemoved(data) && <HeaderActions listing={data} />}>
-      <Loaded query={query}>
-        {(listing) =>
-          isRemoved(listing) ? (
-            <EmptyState icon="eye-off-outline" title="Content removed" />
-          ) : (
-            <ListingBody key={listing.id} listing={listing} />
-          )
-        }
-      </Loaded>
+      <LoadedPage query={query} skeleton={<DetailSkeleton />}>
+        {(listing) => (isRemoved(listing) ? <RemovedPage /> : <ListingBody key={listing.id} listing={listing} />)}
+      </LoadedPage>
     </Screen>
   );
 }

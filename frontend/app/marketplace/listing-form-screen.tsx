@@ -2,8 +2,8 @@ import { isRemoved } from '@student-social/contract/removed';
 import type { ReactElement } from 'react';
 import { ListingEditor } from '@/components/marketplace/listing-editor';
 import { WithDrafts } from '@/components/shell/draft-frame';
+import { LoadedPage, RemovedPage, Unavailable } from '@/components/shell/loaded-page';
 import { Screen } from '@/components/shell/screen';
-import { EmptyState, Loaded } from '@/components/ui/states';
 import { useDetail } from '@/hooks/use-detail';
 import type { ListingSource } from '@/hooks/use-listing-form';
 import { useMe } from '@/hooks/use-me';
@@ -17,14 +17,14 @@ function FromOwnListing({ id, use }: { id: string; use: keyof ListingSource }): 
   const me = useMe();
   const query = useDetail('GET /listings/:id', id);
   return (
-    <Loaded query={query}>
+    <LoadedPage query={query}>
       {(listing) => {
-        if (isRemoved(listing)) return <EmptyState icon="eye-off-outline" title="Content removed" />;
+        if (isRemoved(listing)) return <RemovedPage />;
         if (listing.sellerId !== me.id)
-          return <EmptyState icon="lock-closed-outline" title="Only the seller can change this listing" />;
+          return <Unavailable icon="lock-closed-outline" title="Only the seller can change this listing" />;
         return <Editor {...{ [use]: listing }} />;
       }}
-    </Loaded>
+    </LoadedPage>
   );
 }
 

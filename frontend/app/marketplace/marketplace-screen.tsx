@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlaceChip } from '@/components/campuses/place-sheet';
 import { ConditionChip } from '@/components/marketplace/condition-chip';
-import { ListingTile, TILE_MARGIN } from '@/components/marketplace/listing-tile';
+import { ListingTile, TILE_MARGIN, TilesSkeleton } from '@/components/marketplace/listing-tile';
 import { PriceChip, type PriceRange } from '@/components/marketplace/price-chip';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { Button } from '@/components/ui/button';
@@ -13,6 +13,7 @@ import { ChipRow } from '@/components/ui/chip';
 import { SearchBox } from '@/components/ui/field';
 import { FilterChips } from '@/components/ui/filter-chips';
 import { PagedList } from '@/components/ui/paged-list';
+import { RefreshButton } from '@/components/ui/refresh-button';
 import { EmptyState } from '@/components/ui/states';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useFreshOnceAged } from '@/hooks/use-fresh-on-return';
@@ -23,6 +24,7 @@ import { usePaged } from '@/hooks/use-paged';
 import { usePlaceParam } from '@/hooks/use-place-param';
 import { EVERYWHERE, placeKey } from '@/lib/places';
 import type { ScreenProps } from '@/lib/screens';
+import { layout } from '@/styles/primitives';
 import { LARGE_TEXT, space } from '@/styles/tokens';
 
 const TILE_WIDTH = 180;
@@ -36,7 +38,8 @@ interface Filters {
 export function MarketplaceView({ route }: ScreenProps<'Marketplace'>): ReactElement {
   const go = useGo();
   const { width, gutter } = useColumn();
-  const columns = Math.max(2, Math.floor(width / TILE_WIDTH));
+  const fitting = Math.max(2, Math.floor(width / TILE_WIDTH));
+  const columns = LARGE_TEXT ? Math.ceil(fitting / 2) : fitting;
   const [place, setPlace] = usePlaceParam(route.params);
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState<Filters>({});
@@ -58,12 +61,17 @@ export function MarketplaceView({ route }: ScreenProps<'Marketplace'>): ReactEle
 
   const header = (
     <View style={styles.header}>
-      <SearchBox
-        label="Search the marketplace"
-        value={typed}
-        onChangeText={setTyped}
-        maxLength={TEXT_LIMITS.search.max}
-      />
+      <View style={styles.search}>
+        <View style={layout.fill}>
+          <SearchBox
+            label="Search the marketplace"
+            value={typed}
+            onChangeText={setTyped}
+            maxLength={TEXT_LIMITS.search.max}
+          />
+        </View>
+        <RefreshButton list={list} />
+      </View>
       <View>
         <FilterChips
           values={LISTING_CATEGORIES}
@@ -102,7 +110,8 @@ export function MarketplaceView({ route }: ScreenProps<'Marketplace'>): ReactEle
       <PagedList
         ref={listRef}
         list={list}
-        numColumns={LARGE_TEXT ? Math.ceil(columns / 2) : columns}
+        numColumns={columns}
+        skeleton={<TilesSkeleton columns={columns} />}
         renderItem={({ item }) => <ListingTile listing={item} />}
         ListHeaderComponent={header}
         ItemSeparatorComponent={null}
@@ -113,4 +122,7 @@ export function MarketplaceView({ route }: ScreenProps<'Marketplace'>): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.xs, paddingHorizontal: TILE_MARGIN } });
+const styles = StyleSheet.create({
+  header: { gap: space.xs, paddingHorizontal: TILE_MARGIN },
+  search: { flexDirection: 'row', gap: space.xs },
+});

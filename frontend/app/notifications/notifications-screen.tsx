@@ -3,6 +3,7 @@ import { NoticeRow } from '@/components/notifications/notice-row';
 import { Screen } from '@/components/shell/screen';
 import { Button } from '@/components/ui/button';
 import { PagedList } from '@/components/ui/paged-list';
+import { RowsSkeleton } from '@/components/ui/skeleton';
 import { EmptyState } from '@/components/ui/states';
 import { useBell } from '@/hooks/use-bell';
 import { useGo } from '@/hooks/use-go';
@@ -14,7 +15,7 @@ export function NotificationsView(): ReactElement {
     <Screen title="Notifications">
       <PagedList
         list={list}
-        skeleton="row"
+        skeleton={<RowsSkeleton />}
         renderItem={({ item }) => <NoticeRow notice={item} />}
         empty={
           <EmptyState

@@ -1,42 +1,19 @@
-import type { Place } from '@student-social/contract/common';
 import { TEXT_LIMITS } from '@student-social/contract/limits';
 import { searchWords } from '@student-social/contract/search';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlaceChip } from '@/components/campuses/place-sheet';
-import { StudentRow } from '@/components/people/student-row';
+import { StudentList } from '@/components/people/student-list';
 import { SuggestedStudents } from '@/components/people/suggested-students';
 import { Screen } from '@/components/shell/screen';
 import { Button } from '@/components/ui/button';
 import { ChipRow } from '@/components/ui/chip';
 import { SearchBox } from '@/components/ui/field';
-import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useColumn } from '@/hooks/use-layout';
-import { usePaged } from '@/hooks/use-paged';
 import { EVERYWHERE, placeKey } from '@/lib/places';
 import { space } from '@/styles/tokens';
-
-function Matches({ q, place, onWiden }: { q?: string; place: Place; onWiden(): void }): ReactElement {
-  const list = usePaged('GET /users', { query: { ...place, q } });
-  return (
-    <PagedList
-      list={list}
-      skeleton="row"
-      renderItem={({ item }) => <StudentRow student={item} />}
-      empty={
-        <EmptyState
-          icon="search"
-          title="No students match"
-          message="Try the start of a name, a handle or a study field."
-        >
-          {placeKey(place) !== '' && <Button kind="outline" label="Search all campuses" onPress={onWiden} />}
-        </EmptyState>
-      }
-    />
-  );
-}
 
 export function FindStudentsView(): ReactElement {
   const { gutter } = useColumn();
@@ -44,6 +21,14 @@ export function FindStudentsView(): ReactElement {
   const [place, setPlace] = useState(EVERYWHERE);
   const settled = useDebounced(typed.trim());
   const q = searchWords(settled).length > 0 ? settled : undefined;
+
+  const noMatch = (
+    <EmptyState icon="search" title="No students match" message="Try the start of a name, a handle or a study field.">
+      {placeKey(place) !== '' && (
+        <Button kind="outline" label="Search all campuses" onPress={() => setPlace(EVERYWHERE)} />
+      )}
+    </EmptyState>
+  );
 
   return (
     <Screen title="Find students">
@@ -61,7 +46,7 @@ export function FindStudentsView(): ReactElement {
       </View>
       {q || placeKey(place) ? (
         // A new search starts at the top.
-        <Matches key={`${placeKey(place)} ${q}`} q={q} place={place} onWiden={() => setPlace(EVERYWHERE)} />
+        <StudentList key={`${placeKey(place)} ${q}`} query={{ ...place, q }} empty={noMatch} />
       ) : (
         <SuggestedStudents />
       )}

@@ -1,9 +1,10 @@
 import { cleanHandle } from '@student-social/contract/text';
 import { useState, type ReactElement } from 'react';
 import { BlockedProfile } from '@/components/profile/blocked-profile';
+import { ProfileSkeleton } from '@/components/profile/profile-banner';
 import { OwnProfileTabs, ProfileTabs } from '@/components/profile/profile-tabs';
+import { LoadedPage } from '@/components/shell/loaded-page';
 import { Screen } from '@/components/shell/screen';
-import { Loaded } from '@/components/ui/states';
 import { useMe } from '@/hooks/use-me';
 import { useProfileByHandle } from '@/hooks/use-profile';
 import type { ScreenParams, ScreenProps } from '@/lib/screens';
@@ -11,11 +12,11 @@ import type { ScreenParams, ScreenProps } from '@/lib/screens';
 function ProfileOf({ handle, tab }: ScreenParams['Student']): ReactElement {
   const query = useProfileByHandle(handle);
   return (
-    <Loaded query={query}>
+    <LoadedPage query={query} skeleton={<ProfileSkeleton />}>
       {(profile) =>
         'blockedByMe' in profile ? <BlockedProfile profile={profile} /> : <ProfileTabs profile={profile} tab={tab} />
       }
-    </Loaded>
+    </LoadedPage>
   );
 }
 

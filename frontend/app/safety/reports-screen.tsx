@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { CaseCard } from '@/components/safety/case-card';
 import { DecisionCard } from '@/components/safety/decision-card';
 import { Screen } from '@/components/shell/screen';
+import { ListTitle } from '@/components/ui/list-title';
 import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
 import { TabStrip } from '@/components/ui/tab-strip';
@@ -22,6 +23,7 @@ function OpenCases(): ReactElement {
   return (
     <PagedList
       list={list}
+      ListHeaderComponent={<ListTitle list={list}>To review</ListTitle>}
       renderItem={({ item }) => <CaseCard item={item} />}
       empty={<EmptyState icon="shield-checkmark-outline" title="No open reports" message="New reports appear here." />}
     />

@@ -23,7 +23,7 @@ export function CampusTag({ campusId }: { campusId: string }): ReactElement {
   return (
     <View style={[styles.tag, own && styles.own]}>
       {own && <Icon name="home" size="xs" color="tealDeep" />}
-      <Text variant="tag" tone="teal" numberOfLines={LARGE_TEXT ? 2 : 1} style={layout.shrink}>
+      <Text variant="tag" tone="teal" numberOfLines={LARGE_TEXT ? undefined : 1} style={layout.shrink}>
         {name}
       </Text>
     </View>

@@ -1,6 +1,8 @@
 import type { Chat } from '@student-social/contract/chats';
+import { isRemoved } from '@student-social/contract/removed';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListingThumbnail } from '@/components/marketplace/listing-parts';
 import { Age } from '@/components/ui/age';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge, withUnread } from '@/components/ui/badge';
@@ -11,8 +13,7 @@ import { useMe } from '@/hooks/use-me';
 import { chatSubject, chatTitle, previewOf, type QueuedMessage } from '@/lib/thread';
 import { useSendQueue } from '@/stores/chats';
 import { layout } from '@/styles/primitives';
-import { space } from '@/styles/tokens';
-import { ChatThumbnail } from './chat-thumbnail';
+import { LARGE_TEXT, lines, sizes, space } from '@/styles/tokens';
 
 const NOBODY = { displayName: '', avatarUrl: null };
 
@@ -20,6 +21,14 @@ function lastLine({ lastMessage }: Chat, queued: QueuedMessage | undefined, myId
   if (queued) return `${queued.failure ? 'Not sent' : 'Sending'}: ${queued.text || 'Photo'}`;
   if (!lastMessage) return 'No messages yet';
   return (lastMessage.senderId === myId ? 'You: ' : '') + previewOf(lastMessage);
+}
+
+/** The listing that the chat is about, or else the other student. */
+function Picture({ chat }: { chat: Chat }): ReactElement {
+  const { listing, other } = chat;
+  const size = LARGE_TEXT ? 'md' : 'lg';
+  if (chatSubject(chat) === null) return <Avatar person={other ?? NOBODY} size={size} />;
+  return <ListingThumbnail photo={listing && !isRemoved(listing) ? listing.photo : null} side={sizes.avatar[size]} />;
 }
 
 export function ChatRow({ chat }: { chat: Chat }): ReactElement {
@@ -35,10 +44,10 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
       onPress={() => go.navigate('ChatThread', { id: chat.id })}
       style={[layout.card, layout.row, styles.row]}
     >
-      {subject === null ? <Avatar person={chat.other ?? NOBODY} size="lg" /> : <ChatThumbnail listing={chat.listing} />}
+      <Picture chat={chat} />
       <View style={layout.fill}>
-        <View style={layout.row}>
-          <Text variant="strong" numberOfLines={1} style={layout.fill}>
+        <View style={!LARGE_TEXT && layout.row}>
+          <Text variant="strong" numberOfLines={lines(1)} style={[layout.grow, layout.shrink]}>
             {title}
           </Text>
           <Text variant="caption" tone="muted">
@@ -46,7 +55,7 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
           </Text>
         </View>
         {subject !== null && (
-          <Text variant="label" tone="teal" numberOfLines={1}>
+          <Text variant="label" tone="teal" numberOfLines={lines(1)}>
             {subject}
           </Text>
         )}
@@ -54,7 +63,7 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
           <Text
             variant={unread ? 'strong' : 'body'}
             tone={queued?.failure ? 'danger' : unread ? 'text' : 'muted'}
-            numberOfLines={1}
+            numberOfLines={lines(1)}
             style={layout.fill}
           >
             {line}

@@ -4,13 +4,14 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ListCell } from '@/components/ui/list-cell';
-import { EmptyState, ErrorState, Skeleton } from '@/components/ui/states';
+import { Bone, Skeleton } from '@/components/ui/skeleton';
+import { EmptyState, ErrorState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useThread } from '@/hooks/use-chats';
 import { useColumn } from '@/hooks/use-layout';
 import { dayName } from '@/lib/format';
 import type { ThreadRow } from '@/lib/thread';
-import { space } from '@/styles/tokens';
+import { radii, sizes, space } from '@/styles/tokens';
 import { StoredMessage } from './stored-message';
 import { UnsentMessage } from './unsent-message';
 
@@ -31,6 +32,16 @@ function Row({ row, chat }: { row: ThreadRow; chat: Chat }): ReactElement {
   );
 }
 
+export function ThreadSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Bone width="60%" style={styles.bubble} />
+      <Bone width="45%" style={[styles.bubble, styles.own]} />
+      <Bone width="70%" style={styles.bubble} />
+    </Skeleton>
+  );
+}
+
 export function MessageList({ chat }: { chat: Chat }): ReactElement {
   const { history, rows } = useThread(chat.id);
   const { gutter } = useColumn();
@@ -47,7 +58,7 @@ export function MessageList({ chat }: { chat: Chat }): ReactElement {
   if (history.loading || rows.length === 0) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
-        {history.loading && <Skeleton shape="row" />}
+        {history.loading && <ThreadSkeleton />}
         {history.error && <ErrorState error={history.error} onRetry={history.retry} />}
         {!history.loading && !history.error && (
           <EmptyState
@@ -91,4 +102,9 @@ export function MessageList({ chat }: { chat: Chat }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ day: { paddingVertical: space.sm }, top: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  day: { paddingVertical: space.sm },
+  top: { alignItems: 'center' },
+  bubble: { height: sizes.target, borderRadius: radii.bubble },
+  own: { alignSelf: 'flex-end' },
+});

@@ -3,6 +3,7 @@ import { formatPrice } from '@student-social/contract/money';
 import { isRemoved } from '@student-social/contract/removed';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListingThumbnail } from '@/components/marketplace/listing-parts';
 import { Chip } from '@/components/ui/chip';
 import { RemovedNotice } from '@/components/ui/states';
 import { Tag } from '@/components/ui/tag';
@@ -15,8 +16,7 @@ import { useMe } from '@/hooks/use-me';
 import { labelOf } from '@/lib/format';
 import { chatSubject } from '@/lib/thread';
 import { layout } from '@/styles/primitives';
-import { borders, colors, space } from '@/styles/tokens';
-import { ChatThumbnail } from './chat-thumbnail';
+import { borders, colors, sizes, space } from '@/styles/tokens';
 
 const TAG_KINDS = { active: 'plain', reserved: 'accent', sold: 'solid', hidden: 'solid' } as const;
 
@@ -25,11 +25,11 @@ function SellerActions({ listing: { id, status } }: { listing: Listing }): React
   return (
     <View style={layout.wrap}>
       {status === 'active' ? (
-        <Chip icon="time-outline" label="Reserve" onPress={() => setStatus(id, 'reserved')} />
+        <Chip label="Mark reserved" onPress={() => setStatus(id, 'reserved')} />
       ) : (
-        <Chip icon="refresh" label="Make active" onPress={() => setStatus(id, 'active')} />
+        <Chip label="Make active" onPress={() => setStatus(id, 'active')} />
       )}
-      <Chip icon="checkmark" label="Sold" onPress={() => setStatus(id, 'sold')} />
+      <Chip label="Mark sold" onPress={() => setStatus(id, 'sold')} />
     </View>
   );
 }
@@ -44,7 +44,7 @@ function Summary({ listing }: { listing: Listing }): ReactElement {
         onPress={() => go.navigate('ListingDetail', { id: listing.id })}
         style={[layout.row, styles.summary]}
       >
-        <ChatThumbnail listing={listing} />
+        <ListingThumbnail photo={listing.photo} side={sizes.avatar.lg} label={`Photo of ${listing.title}`} />
         <View style={layout.fill}>
           <Text variant="strong" numberOfLines={1}>
             {listing.title}

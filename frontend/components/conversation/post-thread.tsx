@@ -5,6 +5,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { PostCard } from '@/components/posts/post-card';
 import { PagedList } from '@/components/ui/paged-list';
+import { RowsSkeleton } from '@/components/ui/skeleton';
 import { EmptyState } from '@/components/ui/states';
 import { SectionTitle } from '@/components/ui/text';
 import { useReadingOf } from '@/hooks/use-bell';
@@ -21,6 +22,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
   const thread = useCommentThread(post.id);
   const list = useRef<FlashListRef<CommentOrRemoved>>(null);
   const box = useRef<TextInput>(null);
+  const open = post.status === 'visible';
   useReadingOf(post.id);
 
   // Keeps a comment that was just sent in view, also while the pages before it load.
@@ -39,7 +41,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
       <PagedList
         ref={list}
         list={thread.list}
-        skeleton="row"
+        skeleton={<RowsSkeleton />}
         ListHeaderComponent={
           <View style={styles.header}>
             <PostCard whole post={post} onDeleted={goBack} onComment={() => box.current?.focus()} />
@@ -47,10 +49,16 @@ export function PostThread({ post }: { post: Post }): ReactElement {
           </View>
         }
         renderItem={({ item }) => <CommentRow comment={item} onReply={replyTo} onDelete={thread.remove} />}
-        empty={<EmptyState icon="chatbubbles-outline" title="No comments yet" message="Start the conversation." />}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title="No comments yet"
+            message={open ? 'Start the conversation.' : undefined}
+          />
+        }
         contentContainerStyle={styles.content}
       />
-      {post.status === 'visible' && <CommentBox ref={box} postId={post.id} thread={thread} />}
+      {open && <CommentBox ref={box} postId={post.id} thread={thread} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { CampusTag } from '@/components/campuses/campus-label';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { RowsSkeleton } from '@/components/ui/skeleton';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
@@ -30,9 +31,7 @@ function Reactor({ reaction: { user, type }, onClose }: { reaction: Reaction; on
   return (
     <Tap role="link" aria-label={`${user.displayName}, ${type}`} onPress={openProfile} style={layout.row}>
       <Avatar person={user} size="sm" />
-      <Text numberOfLines={1} style={layout.fill}>
-        {user.displayName}
-      </Text>
+      <Text style={layout.fill}>{user.displayName}</Text>
       <ReactionEmoji type={type} size="md" />
     </Tap>
   );
@@ -88,7 +87,7 @@ export function ReachSheet({ postId, onClose }: Props): ReactElement {
   return (
     <Sheet title="Replies and reactions" visible onClose={onClose}>
       <ScrollView>
-        <Loaded query={reach}>
+        <Loaded query={reach} skeleton={<RowsSkeleton />}>
           {({ items }) =>
             items.length === 0 ? (
               <EmptyState icon="people-outline" title="Nobody to show here" />

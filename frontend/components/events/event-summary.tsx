@@ -8,10 +8,11 @@ import { Tag } from '@/components/ui/tag';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
+import { useIsWide } from '@/hooks/use-layout';
 import { attendance, eventTime } from '@/lib/event-facts';
 import { labelOf } from '@/lib/format';
 import { layout } from '@/styles/primitives';
-import { borders, colors, radii, sizes, space } from '@/styles/tokens';
+import { borders, colors, lines, radii, sizes, space } from '@/styles/tokens';
 import { EventTags } from './event-tags';
 
 function CalendarLeaf({ date }: { date: Date }): ReactElement {
@@ -30,20 +31,21 @@ function CalendarLeaf({ date }: { date: Date }): ReactElement {
 /** An event in a list, with its save mark and any "Cancelled" or "Ended" tag. */
 export function EventSummary({ event }: { event: CampusEvent }): ReactElement {
   const go = useGo();
+  const wide = useIsWide();
   const { id, cover, myResponse } = event;
   return (
     <View testID="event-card" style={[layout.card, styles.card]}>
       <Tap role="link" onPress={() => go.navigate('EventDetail', { id })}>
-        {cover && <Thumbnail media={cover} style={styles.cover} />}
+        {cover && <Thumbnail media={cover} style={[styles.cover, wide && styles.wideCover]} />}
         <View style={styles.body}>
           <View style={styles.heading}>
             <CalendarLeaf date={new Date(event.startsAt)} />
             <View style={layout.fill}>
-              <Text variant="title" tone="teal" numberOfLines={2}>
+              <Text variant="title" tone="teal" numberOfLines={lines(2)}>
                 {event.title}
               </Text>
               <Text variant="label">{eventTime(event)}</Text>
-              <Text variant="caption" tone="muted" numberOfLines={1}>
+              <Text variant="caption" tone="muted" numberOfLines={lines(1)}>
                 {event.venue}
               </Text>
             </View>
@@ -70,6 +72,7 @@ export function EventSummary({ event }: { event: CampusEvent }): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
   cover: { width: '100%', aspectRatio: 2.4, backgroundColor: colors.tag },
+  wideCover: { aspectRatio: 4 },
   body: { gap: space.md, padding: space.lg, paddingBottom: space.md },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   leaf: { minWidth: sizes.avatar.lg, padding: space.sm, borderRadius: radii.lg, backgroundColor: colors.teal },

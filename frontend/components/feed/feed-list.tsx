@@ -3,21 +3,20 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { Place } from '@student-social/contract/common';
 import type { PostOrRemoved } from '@student-social/contract/posts';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { PostCard } from '@/components/posts/post-card';
-import { IconButton } from '@/components/ui/icon-button';
 import { PagedList } from '@/components/ui/paged-list';
+import { RefreshButton } from '@/components/ui/refresh-button';
 import { Text } from '@/components/ui/text';
 import { useCampuses } from '@/hooks/use-campuses';
 import { useFeed, type Feed } from '@/hooks/use-feed';
 import { placeKey, placeName } from '@/lib/places';
 import { layout } from '@/styles/primitives';
-import { colors, sizes, space } from '@/styles/tokens';
+import { sizes, space } from '@/styles/tokens';
 import { NewPostsPill } from './new-posts-pill';
 import { Parkable } from './parkable';
 import { QuietFeed } from './quiet-feed';
 
-/** Names the place, and refreshes for those who cannot pull: on the web, or with a screen reader. */
 function FeedHeading({ place, feed }: { place: Place; feed: Feed }): ReactElement {
   const name = placeName(place, useCampuses());
   return (
@@ -25,11 +24,7 @@ function FeedHeading({ place, feed }: { place: Place; feed: Feed }): ReactElemen
       <Text role="heading" aria-level={2} variant="label" tone="teal" style={layout.fill}>
         {placeKey(place) ? `Latest from ${name}` : 'Latest posts'}
       </Text>
-      {feed.refreshing ? (
-        <ActivityIndicator aria-label="Refreshing" color={colors.teal} style={styles.spinner} />
-      ) : (
-        <IconButton icon="refresh" label="Refresh" onPress={feed.refresh} />
-      )}
+      <RefreshButton list={feed} />
     </View>
   );
 }
@@ -99,5 +94,4 @@ const UNSEEN = Platform.select<object>({
 const styles = StyleSheet.create({
   content: { paddingTop: space.sm },
   heading: { paddingLeft: space.xs },
-  spinner: { width: sizes.target, height: sizes.target },
 });

@@ -1,20 +1,28 @@
+import type { MediaRef } from '@student-social/contract/common';
 import type { Listing } from '@student-social/contract/listings';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Thumbnail } from '@/components/media/media-image';
 import { Icon } from '@/components/ui/icon';
 import { Tag } from '@/components/ui/tag';
 import { labelOf } from '@/lib/format';
 import { layout } from '@/styles/primitives';
-import { colors } from '@/styles/tokens';
+import { colors, radii } from '@/styles/tokens';
 
-/** The first photo, small and square. */
-export function ListingThumbnail({ listing, style }: { listing: Listing; style?: StyleProp<ViewStyle> }): ReactElement {
-  const [photo] = listing.photos;
+interface ThumbnailProps {
+  /** A listing that was removed has none. */
+  photo: MediaRef | null | undefined;
+  /** Without one it fills its parent's width, with square corners. */
+  side?: number;
+  label?: string;
+}
+
+/** A listing's first photo, small and square. */
+export function ListingThumbnail({ photo, side, label = '' }: ThumbnailProps): ReactElement {
   return (
-    <View style={[styles.square, layout.centre, style]}>
-      <Icon name="image-outline" size="lg" color="fieldBorder" />
-      {photo && <Thumbnail media={photo} />}
+    <View style={[styles.square, layout.centre, side !== undefined && { width: side, borderRadius: radii.md }]}>
+      <Icon name="pricetag-outline" color="muted" />
+      {photo && <Thumbnail media={photo} accessibilityLabel={label} />}
     </View>
   );
 }

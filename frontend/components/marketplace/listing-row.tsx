@@ -7,7 +7,7 @@ import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
 import { layout } from '@/styles/primitives';
-import { radii, space } from '@/styles/tokens';
+import { LARGE_TEXT, lines, sizes, space } from '@/styles/tokens';
 import { ListingStatusTag, ListingThumbnail } from './listing-parts';
 
 interface Props {
@@ -31,9 +31,9 @@ export function ListingRow({ listing, note, trailing, children }: Props): ReactE
           onPress={() => go.navigate('ListingDetail', { id: listing.id })}
           style={[layout.fill, styles.link]}
         >
-          <ListingThumbnail listing={listing} style={styles.thumbnail} />
+          <ListingThumbnail photo={listing.photos[0]} side={LARGE_TEXT ? sizes.avatar.md : 80} />
           <View style={[layout.fill, styles.words]}>
-            <Text variant="strong" numberOfLines={2}>
+            <Text variant="strong" numberOfLines={lines(2)}>
               {listing.title}
             </Text>
             <View style={layout.wrap}>
@@ -60,7 +60,6 @@ export function ListingRow({ listing, note, trailing, children }: Props): ReactE
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md },
   top: { flexDirection: 'row', alignItems: 'flex-start' },
-  link: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  thumbnail: { width: 80, borderRadius: radii.md },
+  link: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   words: { gap: space.xs },
 });

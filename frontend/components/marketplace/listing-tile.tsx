@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CampusTag } from '@/components/campuses/campus-label';
 import { SaveButton } from '@/components/saved/save-button';
+import { Bone, BoneCard, Skeleton } from '@/components/ui/skeleton';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
@@ -20,7 +21,7 @@ export function ListingTile({ listing }: { listing: Listing }): ReactElement {
   return (
     <View testID="listing-tile" style={[layout.card, styles.tile]}>
       <Tap role="link" onPress={() => go.navigate('ListingDetail', { id: listing.id })} style={layout.grow}>
-        <ListingThumbnail listing={listing} />
+        <ListingThumbnail photo={listing.photos[0]} />
         <View style={[layout.grow, styles.words]}>
           <Text variant="strong" tone="teal">
             {formatPrice(listing)}
@@ -42,9 +43,30 @@ export function ListingTile({ listing }: { listing: Listing }): ReactElement {
   );
 }
 
+/** Two rows of the grid while it loads. */
+export function TilesSkeleton({ columns }: { columns: number }): ReactElement {
+  return (
+    <Skeleton style={styles.grid}>
+      {Array.from({ length: 2 * columns }, (_, index) => (
+        <View key={index} style={{ width: `${100 / columns}%` }}>
+          <BoneCard style={styles.tile}>
+            <Bone style={styles.photo} />
+            <View style={[styles.words, layout.stack]}>
+              <Bone width="45%" />
+              <Bone width="85%" />
+            </View>
+          </BoneCard>
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, margin: TILE_MARGIN, padding: 0, overflow: 'hidden' },
   words: { gap: space.xs, padding: space.sm, paddingBottom: space.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0 },
+  photo: { aspectRatio: 1, borderRadius: 0 },
   status: { position: 'absolute', top: space.md, left: space.sm, right: space.sm },
   save: { position: 'absolute', top: space.xxs, right: space.xxs },
   disc: { position: 'absolute', inset: space.xs, borderRadius: radii.full, backgroundColor: colors.surface },

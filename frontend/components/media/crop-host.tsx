@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { OverlayBoundary } from '@/components/shell/crash-boundary';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
@@ -55,7 +56,13 @@ function Cropper({ uri, answer, ...picture }: CropRequest): ReactElement {
 /** Draws `askToCrop`. */
 export function CropHost(): ReactElement | null {
   const request = useCropStore((state) => state.request);
-  return request && <Cropper {...request} />;
+  return (
+    request && (
+      <OverlayBoundary onClose={() => request.answer(null)}>
+        <Cropper {...request} />
+      </OverlayBoundary>
+    )
+  );
 }
 
 const styles = StyleSheet.create({

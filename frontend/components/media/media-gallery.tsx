@@ -11,7 +11,8 @@ import { VideoTile } from './video-tile';
 
 /** Width over height. A lone picture beyond these is cropped in the list, and whole in the viewer. */
 const SHAPES = { tallest: 4 / 5, widest: 2.4, pair: 3 / 2, grid: 4 / 3 };
-const MAX_HEIGHT = 520;
+/** Lets a 4:3 photo fill the widest card. */
+const MAX_HEIGHT = 580;
 
 /** The pictures in each of the two columns, by how many there are. */
 const COLUMNS = [

@@ -2,6 +2,7 @@ import type { MediaRef } from '@student-social/contract/common';
 import { useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OverlayBoundary } from '@/components/shell/crash-boundary';
 import { Overlay } from '@/components/ui/overlay';
 import { useKeys } from '@/hooks/use-keys';
 import { useZoom } from '@/hooks/use-zoom';
@@ -104,9 +105,11 @@ export function ViewerHost(): ReactElement | null {
   const { images, index } = useViewerStore();
   if (!images[index]) return null;
   return (
-    <Overlay aria-label="Photo viewer" onRequestClose={closeViewer}>
-      <Viewer images={images} index={index} />
-    </Overlay>
+    <OverlayBoundary onClose={closeViewer}>
+      <Overlay aria-label="Photo viewer" onRequestClose={closeViewer}>
+        <Viewer images={images} index={index} />
+      </Overlay>
+    </OverlayBoundary>
   );
 }
 

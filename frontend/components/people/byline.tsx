@@ -15,7 +15,7 @@ interface Props {
   campusId?: string;
   /** Beside the name: a time, or a role such as "Organiser". */
   note?: string;
-  /** At the right end: a menu or a button. */
+  /** At the right end of the name's line: a menu. */
   children?: ReactNode;
 }
 
@@ -26,32 +26,34 @@ export function Byline({ person, campusId, note, children }: Props): ReactElemen
   return (
     <View style={styles.byline}>
       <Tap role="none" accessible={false} tabIndex={-1} onPress={openProfile}>
-        <Avatar person={person} />
+        <Avatar person={person} size={LARGE_TEXT ? 'sm' : 'md'} />
       </Tap>
       <View style={layout.fill}>
-        <View style={LARGE_TEXT ? layout.wrap : layout.row}>
-          <Tap role="link" onPress={openProfile} style={styles.name}>
-            <Text variant="strong" numberOfLines={LARGE_TEXT ? 2 : 1}>
-              {person.displayName}
-            </Text>
-          </Tap>
-          {note !== undefined && (
-            <Text variant="caption" tone="muted" numberOfLines={1} style={styles.note}>
-              {note}
-            </Text>
-          )}
+        <View style={styles.top}>
+          <View style={[layout.wrap, layout.fill]}>
+            <Tap role="link" onPress={openProfile} style={styles.name}>
+              <Text variant="strong">{person.displayName}</Text>
+            </Tap>
+            {note !== undefined && (
+              <Text variant="caption" tone="muted">
+                {note}
+              </Text>
+            )}
+          </View>
+          {children && <View style={styles.end}>{children}</View>}
         </View>
         <CampusLabel campusId={campusId ?? person.campusId} />
       </View>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Above what follows it, which the campus link's target reaches into.
-  byline: { flexDirection: 'row', alignItems: 'center', gap: space.md, zIndex: 1 },
+  byline: { flexDirection: 'row', alignItems: 'flex-start', gap: LARGE_TEXT ? space.xxs : space.md, zIndex: 1 },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, zIndex: 1 },
   // The target reaches above the name, as the campus link's reaches below.
-  name: { flexShrink: 1, paddingTop: 22, marginTop: -22 },
-  note: { flexShrink: 0 },
+  name: { maxWidth: '100%', paddingTop: 22, marginTop: -22 },
+  // Only as tall as the name, which leaves the campus the whole width.
+  end: { marginVertical: -11 },
 });

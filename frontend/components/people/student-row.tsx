@@ -8,7 +8,7 @@ import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
 import { layout } from '@/styles/primitives';
-import { space } from '@/styles/tokens';
+import { LARGE_TEXT, space } from '@/styles/tokens';
 
 export function StudentRow({ student }: { student: ListedStudent }): ReactElement {
   const go = useGo();
@@ -20,17 +20,15 @@ export function StudentRow({ student }: { student: ListedStudent }): ReactElemen
       onPress={() => go.navigate('Student', { handle })}
       style={[layout.card, layout.row, styles.row]}
     >
-      <Avatar person={student} size="lg" />
+      <Avatar person={student} size={LARGE_TEXT ? 'md' : 'lg'} />
       <View style={[layout.fill, styles.words]}>
-        <Text variant="strong" numberOfLines={2}>
-          {displayName}
-        </Text>
+        <Text variant="strong">{displayName}</Text>
         <Text variant="caption" tone="muted">
           @{handle} · {studyField}, year {year}
         </Text>
         <CampusTag campusId={campusId} />
       </View>
-      <Icon name="chevron-forward" size="sm" color="muted" />
+      {!LARGE_TEXT && <Icon name="chevron-forward" size="sm" color="muted" />}
     </Tap>
   );
 }

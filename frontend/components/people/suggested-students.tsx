@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollBody } from '@/components/shell/screen';
+import { RowsSkeleton } from '@/components/ui/skeleton';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { SectionTitle } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
@@ -12,25 +13,27 @@ export function SuggestedStudents(): ReactElement {
   const { studyField } = useMe();
   const suggestions = useApi('GET /me/suggested-students', undefined, { staleTime: 0 });
   return (
-    <Loaded query={suggestions}>
-      {({ reason, items }) => (
-        <ScrollBody contentContainerStyle={layout.stack}>
-          {items.length === 0 ? (
-            <EmptyState
-              icon="people-outline"
-              title="Meet students on any campus"
-              message="Search by name, handle or study field, or choose a campus."
-            />
-          ) : (
-            <SectionTitle>
-              {reason === 'same_field' ? `${studyField} at other campuses` : 'Posted lately from other campuses'}
-            </SectionTitle>
-          )}
-          {items.map((student) => (
-            <StudentRow key={student.id} student={student} />
-          ))}
-        </ScrollBody>
-      )}
-    </Loaded>
+    <ScrollBody contentContainerStyle={layout.stack}>
+      <Loaded query={suggestions} skeleton={<RowsSkeleton />}>
+        {({ reason, items }) => (
+          <>
+            {items.length === 0 ? (
+              <EmptyState
+                icon="people-outline"
+                title="Meet students on any campus"
+                message="Search by name, handle or study field, or choose a campus."
+              />
+            ) : (
+              <SectionTitle>
+                {reason === 'same_field' ? `${studyField} at other campuses` : 'Posted lately from other campuses'}
+              </SectionTitle>
+            )}
+            {items.map((student) => (
+              <StudentRow key={student.id} student={student} />
+            ))}
+          </>
+        )}
+      </Loaded>
+    </ScrollBody>
   );
 }

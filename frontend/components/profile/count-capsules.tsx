@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     minWidth: 88,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
-    borderRadius: radii.full,
+    borderRadius: radii.sheet + space.xxs,
     borderWidth: borders.strong,
     borderColor: colors.teal,
     backgroundColor: colors.surface,

@@ -2,6 +2,7 @@ import type { Person } from '@student-social/contract/common';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
+import { Bone, Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useColumn } from '@/hooks/use-layout';
 import { layout } from '@/styles/primitives';
@@ -34,7 +35,7 @@ export function ProfileBanner({ person, mark, children }: Props): ReactElement {
             {person.displayName}
           </Text>
           <View style={[layout.wrap, layout.centre]}>
-            <Text tone="muted" selectable style={layout.shrink}>
+            <Text tone="muted" centred selectable style={layout.shrink}>
               @{person.handle}
             </Text>
             {mark && <View style={layout.shrink}>{mark}</View>}
@@ -43,6 +44,18 @@ export function ProfileBanner({ person, mark, children }: Props): ReactElement {
         {children}
       </View>
     </View>
+  );
+}
+
+export function ProfileSkeleton(): ReactElement {
+  return (
+    <Skeleton style={layout.centre}>
+      <Bone width={sizes.avatar.xl} style={styles.face} />
+      <Bone width={180} />
+      <Bone width={110} />
+      <Bone width={220} />
+      <Bone width={220} style={styles.button} />
+    </Skeleton>
   );
 }
 
@@ -57,5 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.page,
   },
+  face: { height: sizes.avatar.xl },
+  button: { height: sizes.target, borderRadius: radii.lg },
   names: { gap: space.xxs },
 });

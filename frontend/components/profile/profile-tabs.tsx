@@ -17,8 +17,10 @@ export function ProfileTabs({ profile, tab }: { profile: ShownProfile; tab: stri
   const navigation = useNavigation<NavigationProp<TabParams, 'Profile'>>();
   const own = useMe().id === profile.id;
   const [shelf, setShelf] = useState<Shelf>('active');
+  const [choices, setChoices] = useState(0);
 
   function openTab(value: string): void {
+    setChoices(choices + 1);
     navigation.setParams({ tab: value === 'posts' ? undefined : value });
   }
 
@@ -48,6 +50,7 @@ export function ProfileTabs({ profile, tab }: { profile: ShownProfile; tab: stri
       tabs={tabs}
       value={tabs.find(({ value }) => value === tab?.toLowerCase())?.value ?? 'posts'}
       onChange={openTab}
+      choices={choices}
       onRefresh={refreshProfiles}
     />
   );

@@ -7,10 +7,13 @@
 import { createContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabStrip } from '@/components/ui/tab-strip';
-import { useColumn } from '@/hooks/use-layout';
+import { useColumn, useCoveredFoot } from '@/hooks/use-layout';
 import { layout } from '@/styles/primitives';
-import { colors, space } from '@/styles/tokens';
+import { colors, sizes, space } from '@/styles/tokens';
 import { Layer } from './layer';
+
+/** Enough of a list to see that it has changed. */
+const LEAST_ROOM = 180;
 
 export interface Pane {
   shown: boolean;
@@ -22,6 +25,10 @@ export interface Pane {
   noteScroll(offset: number): void;
   /** Where a list that was left at `offset` should stand when it is shown again. */
   arriveAt(offset: number): number;
+  /** Counts the times that the student chose a list. */
+  choices: number;
+  /** A list that was chosen, and stands at `offset`, would be all but out of sight under the header. */
+  needsRoom(offset: number): boolean;
   onRefresh(): void;
 }
 
@@ -33,6 +40,8 @@ interface Props<Value> {
   tabs: { value: Value; label: string; content: ReactNode }[];
   value: Value;
   onChange(value: Value): void;
+  /** Goes up with each press on a tab, or on anything in the header that opens one. */
+  choices: number;
   /** Pulling any list down refreshes the header too. */
   onRefresh(): void;
 }
@@ -42,9 +51,11 @@ export function TabsUnderHeader<Value extends string>({
   tabs,
   value,
   onChange,
+  choices,
   onRefresh,
 }: Props<Value>): ReactElement {
   const { gutter } = useColumn();
+  const foot = useCoveredFoot();
   const [frameHeight, setFrameHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [pinned, setPinned] = useState(false);
@@ -63,6 +74,11 @@ export function TabsUnderHeader<Value extends string>({
     return offset > headerHeight + 1 ? offset : Math.min(shownOffset.current, headerHeight);
   }
 
+  function needsRoom(offset: number): boolean {
+    const room = frameHeight - foot - sizes.target - (headerHeight - offset);
+    return choices > 0 && offset < headerHeight && room < LEAST_ROOM;
+  }
+
   const strip = (
     <View style={[styles.strip, { paddingHorizontal: gutter - space.md }]}>
       <TabStrip tabs={tabs} value={value} onChange={onChange} />
@@ -74,7 +90,16 @@ export function TabsUnderHeader<Value extends string>({
       <Layer hidden={pinned}>{strip}</Layer>
     </>
   );
-  const pane = { top, headerHeight, minHeight: frameHeight + headerHeight, noteScroll, arriveAt, onRefresh };
+  const pane = {
+    top,
+    headerHeight,
+    minHeight: frameHeight + headerHeight,
+    noteScroll,
+    arriveAt,
+    choices,
+    needsRoom,
+    onRefresh,
+  };
 
   return (
     <View style={layout.fill} onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}>

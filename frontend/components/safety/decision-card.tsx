@@ -10,7 +10,7 @@ import { nameOf } from './case-card';
 
 function summaryOf({ action, targetType, author }: Decision): string {
   if (action === 'suspend') return `Suspended ${nameOf(author)}`;
-  const target = `${nameOf(author)}'s ${targetType === 'user' ? 'profile' : targetType}`;
+  const target = `the ${targetType === 'user' ? 'profile of' : `${targetType} by`} ${nameOf(author)}`;
   return action === 'hide' ? `Hid ${target}` : `Dismissed a report on ${target}`;
 }
 

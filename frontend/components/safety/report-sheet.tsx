@@ -3,6 +3,7 @@ import { TEXT_LIMITS } from '@student-social/contract/limits';
 import type { Report } from '@student-social/contract/safety';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { OverlayBoundary } from '@/components/shell/crash-boundary';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { ErrorText, Field, FieldFrame } from '@/components/ui/field';
@@ -88,5 +89,11 @@ function ReportForm({ target }: { target: Reported }): ReactElement {
 /** Draws `reportAction`. */
 export function ReportSheet(): ReactElement | null {
   const target = useReportTargetStore((state) => state.target);
-  return target && <ReportForm key={target.targetId} target={target} />;
+  return (
+    target && (
+      <OverlayBoundary onClose={close}>
+        <ReportForm key={target.targetId} target={target} />
+      </OverlayBoundary>
+    )
+  );
 }

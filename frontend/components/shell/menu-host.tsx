@@ -3,6 +3,7 @@ import { Platform, ScrollView } from 'react-native';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useOverlayStore, type MenuAction } from '@/stores/overlays';
+import { OverlayBoundary } from './crash-boundary';
 
 function close(): void {
   useOverlayStore.setState({ menu: null });
@@ -32,19 +33,21 @@ export function MenuHost(): ReactElement {
   }
 
   return (
-    <Sheet title={menu?.title ?? ''} visible={menu !== null} onClose={cancel} onDismiss={runChosen}>
-      <ScrollView>
-        {menu?.actions.map((action) => (
-          <ListRow
-            key={action.label}
-            label={action.label}
-            icon={action.icon}
-            danger={action.danger}
-            trailing={null}
-            onPress={() => choose(action)}
-          />
-        ))}
-      </ScrollView>
-    </Sheet>
+    <OverlayBoundary onClose={cancel}>
+      <Sheet title={menu?.title ?? ''} visible={menu !== null} onClose={cancel} onDismiss={runChosen}>
+        <ScrollView>
+          {menu?.actions.map((action) => (
+            <ListRow
+              key={action.label}
+              label={action.label}
+              icon={action.icon}
+              danger={action.danger}
+              trailing={null}
+              onPress={() => choose(action)}
+            />
+          ))}
+        </ScrollView>
+      </Sheet>
+    </OverlayBoundary>
   );
 }

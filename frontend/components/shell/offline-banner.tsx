@@ -6,12 +6,14 @@ import { useOnline } from '@/hooks/use-online';
 import { layout } from '@/styles/primitives';
 import { colors, radii, space } from '@/styles/tokens';
 
+const HALF_PILL = 10;
+
 /** Lies across the header's lower edge and takes no room, so a connection that comes and goes moves nothing. */
 export function OfflineBanner(): ReactElement | null {
   if (useOnline()) return null;
   return (
     <View role="status" style={styles.edge}>
-      <View style={[layout.centre, styles.place]}>
+      <View style={styles.place}>
         <View style={styles.line} />
         <View style={[layout.row, styles.pill]}>
           <Icon name="cloud-offline-outline" size="sm" color="tealDeep" />
@@ -26,12 +28,13 @@ export function OfflineBanner(): ReactElement | null {
 
 const styles = StyleSheet.create({
   edge: { zIndex: 3, height: 1, marginTop: -1, pointerEvents: 'none' },
-  place: { position: 'absolute', left: 0, right: 0, top: -space.xxl, height: 2 * space.xxl },
+  // Large text grows it downward, clear of the title.
+  place: { position: 'absolute', left: 0, right: 0, top: -HALF_PILL, alignItems: 'center' },
   line: {
     position: 'absolute',
     left: 0,
     right: 0,
-    top: space.xxl - space.xxs,
+    top: HALF_PILL - space.xxs,
     height: space.xs,
     backgroundColor: colors.coral,
   },

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Scrim } from '@/components/ui/sheet';
 import { SectionTitle, Text } from '@/components/ui/text';
 import { useOverlayStore } from '@/stores/overlays';
+import { layout } from '@/styles/primitives';
 import { colors, radii, sizes, space } from '@/styles/tokens';
+import { OverlayBoundary } from './crash-boundary';
 
 /** Draws `askToConfirm`. */
 export function QuestionHost(): ReactElement | null {
@@ -17,29 +19,34 @@ export function QuestionHost(): ReactElement | null {
   }
 
   return (
-    <Scrim visible centred label={question.title} onClose={() => answer(false)}>
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-        <SectionTitle>{question.title}</SectionTitle>
-        <Text>{question.message}</Text>
-        <Button
-          kind={question.danger ? 'danger' : 'primary'}
-          label={question.confirmLabel}
-          onPress={() => answer(true)}
-        />
-        <Button kind="outline" label={question.cancelLabel ?? 'Cancel'} onPress={() => answer(false)} />
-      </ScrollView>
-    </Scrim>
+    <OverlayBoundary onClose={() => answer(false)}>
+      <Scrim visible centred label={question.title} onClose={() => answer(false)}>
+        <View style={styles.dialog}>
+          {/* Only the words scroll, so that large text never hides the answers. */}
+          <ScrollView contentContainerStyle={layout.stack}>
+            <SectionTitle>{question.title}</SectionTitle>
+            <Text>{question.message}</Text>
+          </ScrollView>
+          <Button
+            kind={question.danger ? 'danger' : 'primary'}
+            label={question.confirmLabel}
+            onPress={() => answer(true)}
+          />
+          <Button kind="outline" label={question.cancelLabel ?? 'Cancel'} onPress={() => answer(false)} />
+        </View>
+      </Scrim>
+    </OverlayBoundary>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
-    flexGrow: 0,
+    gap: space.md,
+    padding: space.xl,
     width: '88%',
     maxWidth: sizes.dialog,
     maxHeight: '88%',
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  content: { gap: space.md, padding: space.xl },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
 import { ListCell } from '@/components/ui/list-cell';
+import { Bone } from '@/components/ui/skeleton';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
@@ -49,6 +50,16 @@ function AuthorBubble({ author, onPress }: { author: StoryAuthor; onPress(): voi
   );
 }
 
+function WaitingBubbles(): ReactElement {
+  return (
+    <View style={styles.waiting}>
+      {[0, 1, 2].map((place) => (
+        <Bone key={place} width={RING} style={styles.bone} />
+      ))}
+    </View>
+  );
+}
+
 /** The top of Home. Its height never changes. One request. */
 export function StoriesRow({ place, shown = true }: { place: Place; shown?: boolean }): ReactElement {
   const go = useGo();
@@ -80,14 +91,14 @@ export function StoriesRow({ place, shown = true }: { place: Place; shown?: bool
             renderItem={({ item }) => <AuthorBubble author={item} onPress={() => open(item.id)} />}
             onEndReached={list.loadMore}
           />
+        ) : list.loading ? (
+          <WaitingBubbles />
         ) : (
-          !list.loading && (
-            <View style={styles.note}>
-              <Text variant="caption" tone="muted" numberOfLines={2}>
-                {list.error ? "Stories didn't load" : 'No stories yet. Share a moment from your day.'}
-              </Text>
-            </View>
-          )
+          <View style={styles.note}>
+            <Text variant="caption" tone="muted" numberOfLines={2}>
+              {list.error ? "Stories didn't load" : 'No stories yet. Share a moment from your day.'}
+            </Text>
+          </View>
         )}
       </View>
     </View>
@@ -107,5 +118,7 @@ const styles = StyleSheet.create({
   },
   unseen: { borderWidth: 3, borderColor: colors.coral },
   add: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.surface },
+  waiting: { flexDirection: 'row', gap: space.sm, paddingLeft: space.xs },
+  bone: { height: RING },
   note: { minHeight: RING, justifyContent: 'center', paddingLeft: space.sm },
 });

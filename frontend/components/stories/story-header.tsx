@@ -41,7 +41,7 @@ export function StoryHeader({ story: { id, author, createdAt }, stopped, setStop
       >
         <Avatar person={author} size="sm" />
         <View style={layout.fill}>
-          <Text variant="strong" tone="surface" numberOfLines={1}>
+          <Text variant="label" tone="surface" numberOfLines={2}>
             {author.displayName}
           </Text>
           <Text variant="caption" tone="onTealMuted" numberOfLines={1}>

@@ -39,7 +39,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
-      contentContainerStyle={layout.row}
+      contentContainerStyle={[layout.row, styles.chips]}
     >
       {children}
     </ScrollView>
@@ -61,5 +61,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.teal, borderColor: colors.teal },
-  row: { flexGrow: 0, flexShrink: 0 },
+  // It reaches into the page's margins, so that chips slide off the screen's edge.
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
+  chips: { paddingHorizontal: space.md },
 });

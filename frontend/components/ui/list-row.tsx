@@ -1,7 +1,7 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { layout } from '@/styles/primitives';
-import { borders, colors, sizes, space } from '@/styles/tokens';
+import { borders, colors, LARGE_TEXT, sizes, space } from '@/styles/tokens';
 import { Icon, type IconName } from './icon';
 import { Tap } from './tap';
 import { SectionTitle, Text } from './text';
@@ -52,7 +52,7 @@ export function SwitchRow({
   const thumb = { thumbColor: colors.surface, activeThumbColor: colors.coral };
   return (
     <View style={styles.row}>
-      <RowText {...text} />
+      <RowText {...text} icon={LARGE_TEXT ? undefined : text.icon} />
       <Switch
         aria-label={text.label}
         value={value}

@@ -7,12 +7,13 @@ import { colors, sizes, space } from '@/styles/tokens';
 import { Button } from './button';
 import { ListCell } from './list-cell';
 import { RevealableRow } from './reveal-row';
-import { ErrorState, Skeleton } from './states';
+import { CardsSkeleton } from './skeleton';
+import { ErrorState } from './states';
 
 export interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   list: Paged<Item>;
   empty: ReactElement;
-  skeleton?: 'card' | 'row';
+  skeleton?: ReactElement;
   /** How much of the list's top something pinned lies over. */
   coveredTop?: number;
   ref?: Ref<FlashListRef<Item>>;
@@ -41,7 +42,7 @@ function NextPage({ list }: { list: Paged<unknown> }): ReactElement | null {
 export function PagedList<Item>({
   list,
   empty,
-  skeleton,
+  skeleton = <CardsSkeleton />,
   coveredTop,
   renderItem,
   contentContainerStyle,
@@ -52,7 +53,7 @@ export function PagedList<Item>({
   const paddingBottom = useCoveredFoot() + sizes.fab + space.xxl;
   // The rows in view are drawn first, and those beyond its edges a moment later.
   const firstRowsDrawn = useDeferredValue(list.items.length > 0, false);
-  const waiting = list.error ? <ErrorState error={list.error} onRetry={list.retry} /> : <Skeleton shape={skeleton} />;
+  const waiting = list.error ? <ErrorState error={list.error} onRetry={list.retry} /> : skeleton;
 
   return (
     <FlashList

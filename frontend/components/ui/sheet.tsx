@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TAKES_TOUCHES } from '@/components/media/over-media';
 import { useIsWide } from '@/hooks/use-layout';
+import { usePullToClose } from '@/hooks/use-pull-to-close';
 import { layout } from '@/styles/primitives';
-import { colors, radii, sizes, space } from '@/styles/tokens';
+import { colors, LARGE_TEXT, radii, sizes, space } from '@/styles/tokens';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
 import { SectionTitle } from './text';
@@ -37,22 +39,37 @@ interface SheetProps extends Omit<ScrimProps, 'label' | 'centred'> {
   tall?: boolean;
 }
 
-/** Rises from the foot of a phone, and sits in the middle of a wide screen. Its content scrolls itself. */
-export function Sheet({ title, tall, children, ...scrim }: SheetProps): ReactElement {
+function Panel({ title, tall, onClose, children }: Omit<SheetProps, 'visible'>): ReactElement {
   const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
+  const { offset, grip } = usePullToClose(onClose);
+  const place = { paddingBottom: bottom + space.lg, transform: [{ translateY: offset }] };
   return (
-    <Scrim label={title} centred={wide} {...scrim}>
-      <View style={[styles.sheet, tall && styles.tall, wide && styles.wide, { paddingBottom: bottom + space.lg }]}>
+    <Animated.View style={[styles.sheet, tall && styles.tall, wide && styles.wide, place]}>
+      <View testID="sheet-grip" {...(!wide && grip)} style={[styles.top, !wide && [TAKES_TOUCHES, styles.unclipped]]}>
         {!wide && <View style={styles.handle} />}
         <View style={layout.row}>
           <View style={layout.fill}>
-            <SectionTitle numberOfLines={2}>{title}</SectionTitle>
+            <SectionTitle numberOfLines={LARGE_TEXT ? 3 : 2}>{title}</SectionTitle>
           </View>
-          <IconButton icon="close" label="Close" onPress={scrim.onClose} />
+          <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
-        {children}
       </View>
+      {children}
+    </Animated.View>
+  );
+}
+
+/**
+ * Stands at the foot of a phone, where pulling its top down closes it, and in the middle of a wide screen.
+ * Its content scrolls itself.
+ */
+export function Sheet({ title, tall, children, ...scrim }: SheetProps): ReactElement {
+  return (
+    <Scrim label={title} centred={useIsWide()} {...scrim}>
+      <Panel title={title} tall={tall} onClose={scrim.onClose}>
+        {children}
+      </Panel>
     </Scrim>
   );
 }
@@ -65,13 +82,15 @@ const styles = StyleSheet.create({
     maxWidth: sizes.form,
     maxHeight: '88%',
     gap: space.xs,
-    paddingTop: space.sm,
     paddingHorizontal: space.lg,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  top: { gap: space.xs, paddingTop: space.sm },
+  // For the focus ring of Close.
+  unclipped: { overflow: 'visible' },
   tall: { height: '88%' },
   wide: { borderRadius: radii.sheet },
-  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: radii.full, backgroundColor: colors.rule },
+  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: radii.full, backgroundColor: colors.fieldBorder },
 });
