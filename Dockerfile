@@ -1,5 +1,4 @@
 FROM node:22-bookworm-slim AS build
-ARG SENTRY_DSN
 WORKDIR /source
 COPY . .
 RUN node scripts/bootstrap.mjs build

@@ -1,10 +1,7 @@
 # Put the settings in a file named .env beside this one: see docs/04-operating.md.
 services:
   app:
-    build:
-      context: .
-      args:
-        SENTRY_DSN: ${SENTRY_DSN:-}
+    build: .
     init: true
     restart: unless-stopped
     stop_grace_period: 40s

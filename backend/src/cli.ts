@@ -54,7 +54,7 @@ program
 program
   .command('backup')
   .description('write the database and media to one file; the server may keep running')
-  .argument('[file]', 'the file to write, or a folder for a dated one (default: this folder)')
+  .argument('[file]', 'the file to write, or a folder/ for a dated one (default: this folder)')
   .action((file?: string) => backUp(readConfig(process.env), file));
 
 program

@@ -5,9 +5,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { failedWith } from '@/lib/api-error';
 import { tallyOf } from '@/lib/reactions';
-import { dropCached, findCached, patchCached, replaceCached } from '@/services/cache';
+import { findCached, patchCached, replaceCached } from '@/services/cache';
 import { callApi } from '@/services/http';
 import { followPost, postKey } from '@/services/post-watch';
+import { forgetPost } from '@/services/record-cache';
 
 /** What the server says of a post here holds for its copies in every list. */
 async function readPost(id: string): Promise<PostOrRemoved> {
@@ -17,8 +18,7 @@ async function readPost(id: string): Promise<PostOrRemoved> {
     else patchCached<Post>(id, tallyOf(post));
     return post;
   } catch (error) {
-    if (failedWith(error, 'not_found'))
-      dropCached((record) => record.id === id || record.targetId === id || record.postId === id);
+    if (failedWith(error, 'not_found')) forgetPost(id);
     throw error;
   }
 }

@@ -1,7 +1,8 @@
 import type { Post } from '@student-social/contract/posts';
 import { messageOf, unlessAlreadyGone } from '@/lib/api-error';
-import { dropCached, refetchRoutes } from '@/services/cache';
+import { refetchRoutes } from '@/services/cache';
 import { callApi } from '@/services/http';
+import { forgetPost } from '@/services/record-cache';
 import { SERVER_URL } from '@/services/server-address';
 import { askToConfirm, showMenu, showToast } from '@/stores/overlays';
 import { copyText } from './copy-text';
@@ -22,7 +23,7 @@ async function deletePost(id: string, onDeleted?: () => void): Promise<void> {
     return showToast(messageOf(error));
   }
   onDeleted?.();
-  dropCached((record) => record.id === id || record.targetId === id || record.postId === id);
+  forgetPost(id);
   void refetchRoutes('GET /campuses/activity');
   showToast('Post deleted');
 }

@@ -1,7 +1,6 @@
-import type { Listing, ListingOrRemoved } from '@student-social/contract/listings';
-import { isRemoved } from '@student-social/contract/removed';
-import { dropCached, patchCached, refetchRoutes } from './cache';
-import { queryClient, queryKeyOf } from './query-client';
+import type { ListingOrRemoved } from '@student-social/contract/listings';
+import { dropCached, refetchRoutes } from './cache';
+import { showEverywhere } from './record-cache';
 
 function refetchWhereListingsShow(): void {
   void refetchRoutes(
@@ -17,13 +16,8 @@ function refetchWhereListingsShow(): void {
 
 /** Brings a new or changed listing to every screen. */
 export function noteListingSaved(listing: ListingOrRemoved): void {
-  const { id } = listing;
-  const queryKey = queryKeyOf('GET /listings/:id', { params: { id } });
-  // A read that began before the change must not undo it.
-  void queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, listing);
-  if (!isRemoved(listing)) patchCached<Listing>(id, listing);
-  if (listing.status === 'sold') dropCached((record) => record.id === id, 'GET /listings');
+  showEverywhere('GET /listings/:id', listing);
+  if (listing.status === 'sold') dropCached((record) => record.id === listing.id, 'GET /listings');
   refetchWhereListingsShow();
 }
 

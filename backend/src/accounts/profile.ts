@@ -8,22 +8,15 @@ import { isDuplicate } from '../db/duplicate.ts';
 import { profiles } from '../db/schema/index.ts';
 import { searchKey, searchVector } from '../db/search.ts';
 import { Refusal } from '../errors.ts';
-import { setAttachments } from '../media/attachments.ts';
+import { setAttachment } from '../media/attachments.ts';
 
 /** A deleted account keeps its handle until it is erased. */
 export async function isHandleFree({ db }: Context, userId: string, handle: string): Promise<boolean> {
   return (await db.$count(profiles, and(eq(profiles.handle, handle), ne(profiles.id, userId)))) === 0;
 }
 
-async function attachAvatar(tx: Queryable, userId: string, path: string | null): Promise<MediaRef | null> {
-  const [avatar = null] = await setAttachments(tx, {
-    ownerId: userId,
-    purpose: 'avatar',
-    targetId: userId,
-    paths: path === null ? [] : [path],
-    field: 'avatarPath',
-  });
-  return avatar;
+function attachAvatar(tx: Queryable, userId: string, path: string | null): Promise<MediaRef | null> {
+  return setAttachment(tx, { ownerId: userId, purpose: 'avatar', targetId: userId, path, field: 'avatarPath' });
 }
 
 export async function saveProfile(

@@ -158,3 +158,9 @@ test('backup replaces no file, and invents no database', SLOW, async () => {
   expect((await runCommand(['backup'], {}, folder)).stderr).toContain('There is no data in');
   expect(await readdir(folder)).toEqual(['taken']);
 });
+
+test('a folder that is not there yet is made, and gets a dated file', SLOW, async () => {
+  const folder = path.join(await scratchFolder(), 'nightly', path.sep);
+  expect((await runCommand(['backup', folder], await embeddedStorage())).code).toBe(0);
+  expect(await readdir(folder)).toEqual([expect.stringMatching(/^student-social-[\d-]+\.tar\.gz$/)]);
+});

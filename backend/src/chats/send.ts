@@ -7,7 +7,7 @@ import type { Queryable } from '../db/database.ts';
 import { preparedOnce } from '../db/prepared.ts';
 import { chatMembers, chats, listings, messages } from '../db/schema/index.ts';
 import { notFound } from '../errors.ts';
-import { setAttachments } from '../media/attachments.ts';
+import { setAttachment } from '../media/attachments.ts';
 import { userRoom } from '../realtime/rooms.ts';
 import type { Viewer } from '../sessions.ts';
 import { isChatMember } from '../visibility.ts';
@@ -93,11 +93,11 @@ function store({ db }: Context, given: NewMessage, imagePath: OutgoingMessage['i
   return db.transaction(async (tx) => {
     const { row, delivery } = await storeText(tx, prepareStore(tx), given);
     if (!delivery) return { row };
-    const [image = null] = await setAttachments(tx, {
+    const image = await setAttachment(tx, {
       ownerId: row.senderId,
       purpose: 'message',
       targetId: row.id,
-      paths: [imagePath],
+      path: imagePath,
       field: 'imagePath',
     });
     await tx.update(messages).set({ image }).where(eq(messages.id, row.id));

@@ -13,9 +13,9 @@ import { cleaningUp } from './cleaning-up.ts';
 import { progressPrinter } from './progress.ts';
 import { withDatabase } from './reach-database.ts';
 
-/** The path itself, or a dated name in it if it is a folder. */
+/** The path itself, or a dated name in it if it is a folder or ends like one. */
 function backupFile(target: string): string {
-  const isFolder = statSync(target, { throwIfNoEntry: false })?.isDirectory();
+  const isFolder = /[\\/]$/.test(target) || statSync(target, { throwIfNoEntry: false })?.isDirectory();
   return path.resolve(target, isFolder ? `student-social-${format(new Date(), 'yyyy-MM-dd-HHmmss')}.tar.gz` : '');
 }
 
@@ -27,9 +27,11 @@ export async function backUp(config: Config, target = '.'): Promise<void> {
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose another name`);
   await prepareDataFolder(dataDir);
   const unfinished = `${file}.${process.pid}.partial`;
-  await writeFile(unfinished, '', { mode: 0o600 }).catch(({ code }: NodeJS.ErrnoException) => {
-    throw new OperatorError(`Cannot write to ${path.dirname(file)} (${code})`);
-  });
+  await mkdir(path.dirname(file), { recursive: true, mode: 0o700 })
+    .then(() => writeFile(unfinished, '', { mode: 0o600 }))
+    .catch(({ code }: NodeJS.ErrnoException) => {
+      throw new OperatorError(`Cannot write to ${path.dirname(file)} (${code})`);
+    });
 
   console.log(`Backing up ${dataDir}${databaseUrl ? ' and PostgreSQL' : ''}…`);
   const report = progressPrinter();

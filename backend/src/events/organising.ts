@@ -10,7 +10,7 @@ import type { Queryable } from '../db/database.ts';
 import { eventResponses, events } from '../db/schema/index.ts';
 import { searchVector } from '../db/search.ts';
 import { invalidField, Refusal } from '../errors.ts';
-import { setAttachments } from '../media/attachments.ts';
+import { setAttachment } from '../media/attachments.ts';
 import { notifyEventCancelled } from '../notifications/notify.ts';
 import type { Viewer } from '../sessions.ts';
 import { lockEvent, type StoredEvent } from './records.ts';
@@ -28,21 +28,13 @@ function searchFor({ title, venue, description = '' }: Pick<EventFields, 'title'
   return searchVector(title, venue, description);
 }
 
-async function attachCover(
+function attachCover(
   tx: Queryable,
   organiser: Viewer,
   targetId: string,
   path: string | null,
 ): Promise<MediaRef | null> {
-  const paths = path ? [path] : [];
-  const [cover] = await setAttachments(tx, {
-    ownerId: organiser.id,
-    purpose: 'event',
-    targetId,
-    paths,
-    field: 'coverPath',
-  });
-  return cover ?? null;
+  return setAttachment(tx, { ownerId: organiser.id, purpose: 'event', targetId, path, field: 'coverPath' });
 }
 
 async function lockOwnEvent(tx: Queryable, organiser: Viewer, id: string): Promise<StoredEvent> {

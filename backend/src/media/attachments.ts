@@ -40,3 +40,12 @@ export async function setAttachments(
   await tx.update(uploads).set({ attachedTo: targetId }).where(own);
   return refs;
 }
+
+/** The same for a record with room for one. `null` takes it away. */
+export async function setAttachment(
+  tx: Queryable,
+  { path, ...record }: Omit<Attachments, 'paths'> & { path: string | null },
+): Promise<MediaRef | null> {
+  const [ref = null] = await setAttachments(tx, { ...record, paths: path === null ? [] : [path] });
+  return ref;
+}

@@ -7,10 +7,10 @@ import type { Context } from '../context.ts';
 import { batched } from '../db/batched.ts';
 import { pageValues, toPage } from '../db/paging.ts';
 import { preparedOnce } from '../db/prepared.ts';
-import { campuses, posts, profiles } from '../db/schema/index.ts';
-import { notFound } from '../errors.ts';
+import { campuses, posts } from '../db/schema/index.ts';
+import { assertProfileOpens } from '../people.ts';
 import type { Viewer } from '../sessions.ts';
-import { isActive, postReadable } from '../visibility.ts';
+import { postReadable } from '../visibility.ts';
 import { selectPosts, toPost, type PostRow } from './records.ts';
 
 /** One row for each page that is asked for. Its key is the JSON of its values. */
@@ -100,10 +100,6 @@ export async function postsOfStudent(
   query: PageQuery,
 ): Promise<Page<PostOrRemoved>> {
   const page = await pageOfAuthor(ctx, viewer, query, { authorId });
-  if (
-    page.items.length === 0 &&
-    (await ctx.db.$count(profiles, and(eq(profiles.id, authorId), isActive(authorId)))) === 0
-  )
-    throw notFound('student');
+  if (page.items.length === 0) await assertProfileOpens(ctx.db, authorId);
   return page;
 }

@@ -1,8 +1,9 @@
 import type { Feature } from '../feature.ts';
 import { block, listBlocked, unblock } from './blocks.ts';
+import { listCases } from './cases.ts';
 import { listDecisions, resolveReport, undoDecision } from './decisions.ts';
 import { forgetEvidence } from './forget-evidence.ts';
-import { fileReport, listCases } from './reports.ts';
+import { fileReport } from './reports.ts';
 
 export const safetyFeature: Feature = {
   routes(route, ctx) {

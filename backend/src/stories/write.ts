@@ -8,7 +8,7 @@ import { createOnce } from '../db/create-once.ts';
 import { stories, storyViews, uploads } from '../db/schema/index.ts';
 import { notFound, Refusal } from '../errors.ts';
 import type { Job } from '../jobs/queue.ts';
-import { setAttachments } from '../media/attachments.ts';
+import { setAttachment } from '../media/attachments.ts';
 import { userRoom } from '../realtime/rooms.ts';
 import type { Viewer } from '../sessions.ts';
 import { blockedIds, storyBrowsable, storyReadable } from '../visibility.ts';
@@ -23,13 +23,7 @@ export async function addStory(
   const story = await createOnce(ctx, creation, async (tx) => {
     const id = timeOrderedUuid();
     const createdAt = ctx.clock.now();
-    const [media] = await setAttachments(tx, {
-      ownerId: viewer.id,
-      purpose: 'story',
-      targetId: id,
-      paths: [path],
-      field: 'media',
-    });
+    const media = await setAttachment(tx, { ownerId: viewer.id, purpose: 'story', targetId: id, path, field: 'media' });
     await tx.insert(stories).values({
       id,
       authorId: viewer.id,

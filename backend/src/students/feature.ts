@@ -1,5 +1,6 @@
 import type { Feature } from '../feature.ts';
-import { searchStudents, suggestStudents } from './search.ts';
+import { searchStudents } from './search.ts';
+import { suggestStudents } from './suggestions.ts';
 
 export const studentsFeature: Feature = {
   routes(route, ctx) {

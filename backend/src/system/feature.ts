@@ -1,7 +1,7 @@
 import { countUnreadMessages } from '../chats/unread.ts';
 import type { Feature } from '../feature.ts';
 import { countUnreadNotifications } from '../notifications/unread.ts';
-import { countOpenReports } from '../safety/open-count.ts';
+import { countOpenReports } from '../safety/cases.ts';
 
 export const systemFeature: Feature = {
   routes(route, ctx) {
