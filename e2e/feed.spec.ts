@@ -80,6 +80,9 @@ test('the feed keeps its place through other screens, tabs and filters', async (
   await expect(page).toHaveURL('/?campusId=unam-main');
   await expect(card(page, 'Post 2')).toBeInViewport();
   await expect(shown(page.getByTestId('post-card')).filter({ hasText: 'NUST' })).toHaveCount(0);
+  const takesFocus = (link: HTMLElement): boolean => (link.focus(), document.activeElement === link);
+  const waitingLink = page.locator('[role=link]', { hasText: 'Sample Selma' }).first();
+  await expect.poll(() => waitingLink.evaluate(takesFocus), 'the waiting feed is out of reach').toBe(false);
   await scrollTo(page, 20);
   const place20 = await placeOf(page, 'Post 20');
 

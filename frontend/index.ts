@@ -1,4 +1,13 @@
 import { registerRootComponent } from 'expo';
-import { AppRoot } from '@/app/app-root';
+import { Platform } from 'react-native';
+import { startServices } from '@/services/start-up';
 
-registerRootComponent(AppRoot);
+function registerApp(): void {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- `import` would run it first, and `import()` would fetch it apart.
+  registerRootComponent((require('@/app/app-root') as typeof import('@/app/app-root')).AppRoot);
+}
+
+startServices();
+// A browser asks for the session first, and runs the screens' code while it waits. A phone must register at once.
+if (Platform.OS === 'web') setTimeout(registerApp);
+else registerApp();

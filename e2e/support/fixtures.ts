@@ -45,7 +45,9 @@ export const test = base.extend<Fixtures>({
 
 /** Covered screens stay in the page, so text and test ids need narrowing to what shows. Roles do not. */
 export function shown(locator: Locator): Locator {
-  return locator.filter({ visible: true });
+  // A feed that waits behind another filter is transparent, which Playwright counts as visible.
+  const waitingFeed = locator.page().locator('xpath=ancestor::*[@data-testid="feed-layer"][@aria-hidden="true"]');
+  return locator.filter({ visible: true, hasNot: waitingFeed });
 }
 
 export function button(within: Page | Locator, name: string | RegExp): Locator {

@@ -8,6 +8,7 @@ import { showToast, useOverlayStore } from '@/stores/overlays';
 import { useReportTargetStore } from '@/stores/report-target';
 import { useSessionStore } from '@/stores/session';
 import { rememberMe } from '@/services/session';
+import { startServices } from '@/services/start-up';
 import { SAMPLE_ME } from '@/testing/render';
 import { IDS, serveSamples } from '@/testing/sample-server';
 import { AppRoot } from './app-root';
@@ -28,6 +29,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+startServices();
 
 const VISITOR = null;
 const NEWCOMER = {

@@ -13,7 +13,6 @@ import { QuestionHost } from '@/components/shell/question-host';
 import { ToastHost } from '@/components/shell/toast-host';
 import { APP_NAME } from '@/constants/app';
 import { queryClient } from '@/services/query-client';
-import { startServices } from '@/services/start-up';
 import { useSessionStore } from '@/stores/session';
 import { layout } from '@/styles/primitives';
 import { colors, sizes } from '@/styles/tokens';
@@ -27,8 +26,6 @@ const THEME: Theme = {
 const DOCUMENT_TITLE = {
   formatter: (options?: { title?: string }) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
 };
-
-startServices();
 
 function Splash(): ReactElement {
   return (

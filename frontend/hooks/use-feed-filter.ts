@@ -7,15 +7,15 @@ import { usePlaceStore } from '@/stores/places';
 
 const NO_PARAMS: Place = { campusId: undefined, institution: undefined, town: undefined };
 
-interface FeedFilter {
+export interface FeedFilterState {
   chosen: Place;
-  /** The place whose posts to draw. The filter answers a tap first, then the posts, and last the address. */
-  shown: Place;
+  /** Follows `chosen` once the tap has been answered. Drawing new posts and changing the address wait for it. */
+  settled: Place;
   choose(place: Place): void;
 }
 
 /** Home's filter, kept in step in two places: the address, which wins, and the device, for a start without one. */
-export function useFeedFilter(): FeedFilter {
+export function useFeedFilter(): FeedFilterState {
   const navigation = useNavigation<NavigationProp<TabParams, 'Home'>>();
   const linked = placeFrom(useRoute<RouteProp<TabParams, 'Home'>>().params);
   const stored = usePlaceStore((state) => state.feed);
@@ -23,14 +23,14 @@ export function useFeedFilter(): FeedFilter {
 
   const [tapped, choose] = useState<Place>();
   const chosen = tapped ?? kept;
-  const shown = useDeferredValue(chosen);
+  const settled = useDeferredValue(chosen);
   if (tapped && placeKey(tapped) === placeKey(kept)) choose(undefined);
 
   useEffect(() => {
-    if (placeKey(shown) !== placeKey(chosen)) return;
-    if (placeKey(shown) !== placeKey(stored)) usePlaceStore.setState({ feed: shown });
-    if (placeKey(shown) !== placeKey(linked)) navigation.setParams({ ...NO_PARAMS, ...shown });
-  }, [navigation, chosen, shown, linked, stored]);
+    if (placeKey(settled) !== placeKey(chosen)) return;
+    if (placeKey(settled) !== placeKey(stored)) usePlaceStore.setState({ feed: settled });
+    if (placeKey(settled) !== placeKey(linked)) navigation.setParams({ ...NO_PARAMS, ...settled });
+  }, [navigation, chosen, settled, linked, stored]);
 
-  return { chosen, shown, choose };
+  return { chosen, settled, choose };
 }

@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { Place } from '@student-social/contract/common';
 import type { ScreenParams } from '@/lib/screens';
 
-export type Navigator = NativeStackNavigationProp<ScreenParams>;
+type Navigator = NativeStackNavigationProp<ScreenParams>;
 
 /** The navigator, with our screens' types. */
 export function useGo(): Navigator {

@@ -7,8 +7,8 @@ import { callApi, type InputArgument } from '@/services/http';
 import { queryClient, queryKeyOf } from '@/services/query-client';
 import { showToast } from '@/stores/overlays';
 
-export type PagedRoute = { [Key in RouteKey]: RouteReply<Key> extends Page<unknown> ? Key : never }[RouteKey];
-export type ItemOf<Key extends PagedRoute> = RouteReply<Key> extends Page<infer Item> ? Item : never;
+type PagedRoute = { [Key in RouteKey]: RouteReply<Key> extends Page<unknown> ? Key : never }[RouteKey];
+type ItemOf<Key extends PagedRoute> = RouteReply<Key> extends Page<infer Item> ? Item : never;
 
 export interface Paged<Item> {
   items: Item[];

@@ -7,12 +7,12 @@ import { useGo } from '@/hooks/use-go';
 
 export function HomeView(): ReactElement {
   const go = useGo();
-  const { chosen, shown, choose } = useFeedFilter();
+  const filter = useFeedFilter();
 
   return (
     <TabScreen add={{ label: 'New post', onPress: () => go.navigate('Compose') }}>
-      <FeedFilter value={chosen} onChange={choose} />
-      <PlaceFeeds shown={shown} onWiden={choose} />
+      <FeedFilter value={filter.chosen} onChange={filter.choose} />
+      <PlaceFeeds {...filter} />
     </TabScreen>
   );
 }

@@ -13,6 +13,7 @@ import { useFeed, type Feed } from '@/hooks/use-feed';
 import { placeKey, placeName } from '@/lib/places';
 import { layout } from '@/styles/primitives';
 import { sizes, space } from '@/styles/tokens';
+import { FeedLayer } from './feed-layer';
 import { NewPostsPill } from './new-posts-pill';
 import { Parkable } from './parkable';
 import { QuietFeed } from './quiet-feed';
@@ -55,14 +56,16 @@ export function FeedList({ query, active, keepsCards, header, onWiden }: Props):
   }));
   useScrollToTop(tabTarget);
 
+  // `active` stays out of the list's props where it can, so that changing the filter renders neither list again.
+  const scrollsToTop = active || Platform.OS !== 'ios';
   return (
-    <View aria-hidden={!active} style={[StyleSheet.absoluteFill, !active && UNSEEN]}>
+    <FeedLayer shown={active}>
       {active && <NewPostsPill visible={feed.hasNewPosts} busy={feed.refreshing} onPress={feed.refresh} />}
       <PagedList
         ref={list}
-        testID={active ? 'feed' : undefined}
+        testID="feed"
         list={feed}
-        scrollsToTop={active}
+        scrollsToTop={scrollsToTop}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Parkable parked={parked}>
@@ -81,15 +84,9 @@ export function FeedList({ query, active, keepsCards, header, onWiden }: Props):
           </Parkable>
         }
       />
-    </View>
+    </FeedLayer>
   );
 }
-
-// In a browser, `contentVisibility` keeps the Tab key out, and spares styling every row again as `visibility` would.
-const UNSEEN = Platform.select<object>({
-  web: { opacity: 0, zIndex: -1, contentVisibility: 'hidden' },
-  default: { opacity: 0, pointerEvents: 'none' },
-});
 
 const styles = StyleSheet.create({
   content: { paddingTop: space.sm },
