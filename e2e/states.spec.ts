@@ -52,7 +52,7 @@ test('loading, failed and empty screens pass axe and fit 320 px, and Retry mends
     const page = await open(student, '/api/v1/health', { viewport: NARROW });
     const route = await holdBack(page, reads);
     await Promise.all([page.goto(path), route.asked]);
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
     await audit(page, `${path}, loading`);
 
     route.fail();
@@ -83,4 +83,10 @@ test('so do offline screens, and a link to something that has gone leads back', 
   await button(page, 'New post').click();
   await expect(page.getByRole('heading', { name: 'New post' })).toBeVisible();
   await audit(page, 'Compose, offline');
+
+  await button(page, 'Back').click();
+  await tab(page, 'Marketplace').click();
+  await button(page, 'New listing').click();
+  await expect(button(page, 'Add photos')).toBeDisabled();
+  await expect(textOn(page, 'Photos and videos need a connection')).toBeVisible();
 });

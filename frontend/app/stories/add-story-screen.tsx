@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/states';
 import { useGo, useGoBack } from '@/hooks/use-go';
 import { useOnline } from '@/hooks/use-online';
 import { useStoryDraft } from '@/hooks/use-story-draft';
+import { MEDIA_NEEDS_CONNECTION } from '@/lib/attachment';
 import { colors, radii, sizes, space } from '@/styles/tokens';
 
 const ABOUT = `A photo, or a video of up to ${VIDEO_LIMITS.maxSeconds.story} seconds. Students on every campus can see it for ${STORY.lifetimeHours} hours.`;
@@ -52,7 +53,11 @@ export function AddStoryView(): ReactElement {
         </>
       ) : (
         <ScrollBody narrow>
-          <EmptyState icon="aperture-outline" title="Share a moment" message={ABOUT} />
+          <EmptyState
+            icon="aperture-outline"
+            title="Share a moment"
+            message={online ? ABOUT : MEDIA_NEEDS_CONNECTION}
+          />
           <Button
             icon="images-outline"
             label="Choose a photo or video"

@@ -47,7 +47,7 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
       <Picture chat={chat} />
       <View style={layout.fill}>
         <View style={!LARGE_TEXT && layout.row}>
-          <Text variant="strong" numberOfLines={lines(1)} style={[layout.grow, layout.shrink]}>
+          <Text variant="strong" numberOfLines={lines(1)} style={!LARGE_TEXT && layout.fill}>
             {title}
           </Text>
           <Text variant="caption" tone="muted">

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { FieldFrame } from '@/components/ui/field';
 import type { Attachments } from '@/hooks/use-attachments';
-import type { Attachment } from '@/lib/attachment';
+import { useOnline } from '@/hooks/use-online';
+import { MEDIA_NEEDS_CONNECTION, type Attachment } from '@/lib/attachment';
 import { layout } from '@/styles/primitives';
 import { AttachmentStrip } from './attachment-strip';
 
@@ -32,6 +33,7 @@ export function PhotoField<Values extends FieldValues, Output>({
     field: { value, onChange },
     fieldState,
   } = useController({ control, name });
+  const online = useOnline();
   const photos = value as Attachment[];
 
   async function add(): Promise<void> {
@@ -45,10 +47,12 @@ export function PhotoField<Values extends FieldValues, Output>({
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame label={label} hint={online ? hint : MEDIA_NEEDS_CONNECTION} error={fieldState.error?.message}>
       <View style={layout.stack}>
         <AttachmentStrip attachments={photos} onRemove={remove} />
-        {photos.length < max && <Button kind="outline" icon="camera-outline" label={addLabel} onPress={add} />}
+        {photos.length < max && (
+          <Button kind="outline" icon="camera-outline" label={addLabel} disabled={!online} onPress={add} />
+        )}
       </View>
     </FieldFrame>
   );

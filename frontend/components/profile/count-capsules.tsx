@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { layout } from '@/styles/primitives';
-import { borders, colors, radii, space } from '@/styles/tokens';
+import { borders, colors, LARGE_TEXT, radii, space } from '@/styles/tokens';
 
 function Capsule({ count, label, onPress }: { count?: number; label: string; onPress(): void }): ReactElement {
   const shown = count === undefined ? '–' : formatCount(count);
@@ -40,8 +40,8 @@ export function CountCapsules({ counts, onOpen }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', rowGap: space.sm },
   capsule: {
-    minWidth: 88,
-    paddingHorizontal: space.lg,
+    minWidth: LARGE_TEXT ? 76 : 88,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radii.sheet + space.xxs,
     borderWidth: borders.strong,

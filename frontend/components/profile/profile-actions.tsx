@@ -14,7 +14,7 @@ import { blockAction, reportAction } from '@/hooks/use-safety';
 import { counted } from '@/lib/format';
 import { showMenu } from '@/stores/overlays';
 import { layout } from '@/styles/primitives';
-import { borders, colors, radii, sizes } from '@/styles/tokens';
+import { borders, colors, LARGE_TEXT, radii, sizes } from '@/styles/tokens';
 
 function SquareButton(props: ComponentProps<typeof IconButton>): ReactElement {
   return <IconButton {...props} style={styles.square} />;
@@ -65,7 +65,7 @@ export function VisitorActions({ student }: { student: Person }): ReactElement {
     <View style={[layout.row, styles.actions]}>
       <Button
         kind="accent"
-        icon="chatbubble-outline"
+        icon={LARGE_TEXT ? undefined : 'chatbubble-outline'}
         label="Message"
         busy={opening}
         onPress={() => void message()}

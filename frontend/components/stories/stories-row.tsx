@@ -15,8 +15,9 @@ import { useStoryRow } from '@/hooks/use-story-row';
 import { placeKey } from '@/lib/places';
 import { useStoryQueue } from '@/stores/story-queue';
 import { layout } from '@/styles/primitives';
-import { borders, colors, FIXED_LABEL, radii, sizes, space } from '@/styles/tokens';
+import { borders, colors, FIXED_LABEL, LARGE_TEXT, radii, sizes, space } from '@/styles/tokens';
 
+const NO_STORIES = LARGE_TEXT ? 'No stories yet' : 'No stories yet. Share a moment from your day.';
 const RING = sizes.avatar.lg + 10;
 const CELL = { width: RING + space.sm, height: RING + space.xl };
 
@@ -96,7 +97,7 @@ export function StoriesRow({ place, shown = true }: { place: Place; shown?: bool
         ) : (
           <View style={styles.note}>
             <Text variant="caption" tone="muted" numberOfLines={2}>
-              {list.error ? "Stories didn't load" : 'No stories yet. Share a moment from your day.'}
+              {list.error ? "Stories didn't load" : NO_STORIES}
             </Text>
           </View>
         )}
