@@ -21,6 +21,8 @@ export default defineConfig(
     extends: [expo],
     rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
   },
+  // The React Compiler silently skips a component that it cannot compile, which then renders all its children again.
+  { files: ['frontend/**/*.{ts,tsx}'], ignores: TESTS, rules: { 'react-hooks/todo': 'error' } },
   {
     files: ['**/*.{js,mjs,ts}'],
     ignores: ['frontend/**'],

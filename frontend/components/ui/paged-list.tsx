@@ -42,7 +42,7 @@ function NextPage({ list }: { list: Paged<unknown> }): ReactElement | null {
 export function PagedList<Item>({
   list,
   empty,
-  skeleton = <CardsSkeleton />,
+  skeleton,
   coveredTop,
   renderItem,
   contentContainerStyle,
@@ -53,7 +53,7 @@ export function PagedList<Item>({
   const paddingBottom = useCoveredFoot() + sizes.fab + space.xxl;
   // The rows in view are drawn first, and those beyond its edges a moment later.
   const firstRowsDrawn = useDeferredValue(list.items.length > 0, false);
-  const waiting = list.error ? <ErrorState error={list.error} onRetry={list.retry} /> : skeleton;
+  const waiting = list.error ? <ErrorState error={list.error} onRetry={list.retry} /> : (skeleton ?? <CardsSkeleton />);
 
   return (
     <FlashList

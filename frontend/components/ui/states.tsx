@@ -92,14 +92,14 @@ export function dataToShow<Data>({ data, error }: LoadedProps<Data>['query']): D
 /** Draws a query's data, or else its skeleton or error. A whole screen uses `LoadedPage`. */
 export function Loaded<Data>({
   query,
-  skeleton = <CardsSkeleton count={1} />,
+  skeleton,
   wayOut,
   children,
 }: LoadedProps<Data> & Pick<ErrorProps, 'wayOut'>): ReactNode {
   const { error, isPaused, refetch } = query;
   const data = dataToShow(query);
   if (data !== undefined) return children(data);
-  if (!error && !isPaused) return skeleton;
+  if (!error && !isPaused) return skeleton ?? <CardsSkeleton count={1} />;
   return <ErrorState error={error ?? unreachable()} onRetry={() => void refetch()} wayOut={wayOut} />;
 }
 
