@@ -5,7 +5,7 @@ import { callApi } from '@/services/http';
 import { noteListingDeleted, noteListingSaved } from '@/services/listing-cache';
 import { askToConfirm, showToast, type Question } from '@/stores/overlays';
 
-export interface ListingActions {
+interface ListingActions {
   /** Asks first for 'sold'. Updates every cached copy, and shows a refusal itself. */
   setStatus(listingId: string, status: SaleStatus): Promise<void>;
   /** Asks first. Resolves to whether it was deleted. */

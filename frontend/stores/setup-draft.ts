@@ -2,7 +2,7 @@ import type { ProfileInput } from '@student-social/contract/accounts';
 import type { Attachment } from '@/lib/attachment';
 import { createAccountStore } from './account-store';
 
-export interface SetupDraft {
+interface SetupDraft {
   fields: Partial<Omit<ProfileInput, 'avatarPath'>>;
   avatar: Attachment | null;
 }

@@ -5,13 +5,14 @@ import { and, desc, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { isInTown, isOfInstitution } from '../campuses/places.ts';
 import type { Context } from '../context.ts';
 import { batched } from '../db/batched.ts';
+import { jsonRows } from '../db/json-rows.ts';
 import { pageValues, toPage } from '../db/paging.ts';
 import { preparedOnce } from '../db/prepared.ts';
 import { campuses, posts } from '../db/schema/index.ts';
 import { assertProfileOpens } from '../people.ts';
 import type { Viewer } from '../sessions.ts';
 import { postReadable } from '../visibility.ts';
-import { selectPosts, toPost, type PostRow } from './records.ts';
+import { selectPosts, toPost } from './records.ts';
 
 /** One row for each page that is asked for. Its key is the JSON of its values. */
 const ASKED = sql`unnest((select ${sql.placeholder('keys')}::text[])) key, json_to_record(key::json)
@@ -58,9 +59,8 @@ function pageStatement(name: string, condition: (rows: number) => SQL | undefine
         .where(condition(size + 1))
         .orderBy(...NEWEST_FIRST)
         .limit(sql.raw(String(size + 1)) as unknown as Placeholder);
-      const rows = sql<PostRow[] | null>`(select json_agg(post) from ${page} page)`;
       return db
-        .select({ key: sql<string>`key`, rows })
+        .select({ key: sql<string>`key`, rows: jsonRows(page) })
         .from(ASKED)
         .prepare(`${name}_${size}`);
     });

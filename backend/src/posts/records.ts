@@ -2,7 +2,7 @@ import type { Post, PostOrRemoved } from '@student-social/contract/posts';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Queryable } from '../db/database.ts';
-import { isoTime, jsonObject } from '../db/json-object.ts';
+import { isoTime, named } from '../db/json-rows.ts';
 import { posts, profiles, reactions } from '../db/schema/index.ts';
 import { notFound } from '../errors.ts';
 import { personColumns, toPerson } from '../people.ts';
@@ -11,10 +11,12 @@ import { hasSaved, postReadable, unlessHidden, type ViewerId } from '../visibili
 
 /** Everything a post's card shows. Add `postReadable` to the conditions. */
 export function selectPosts(db: Queryable, viewerId: ViewerId) {
-  const post = jsonObject({
+  const { id: authorId, campusId: authorCampusId, ...author } = personColumns;
+  const fields = named({
     id: posts.id,
-    authorId: posts.authorId,
-    author: jsonObject(personColumns),
+    authorId,
+    authorCampusId,
+    ...author,
     campusId: posts.campusId,
     text: posts.text,
     media: posts.media,
@@ -28,22 +30,35 @@ export function selectPosts(db: Queryable, viewerId: ViewerId) {
     status: posts.status,
     createdAt: isoTime(posts.createdAt),
   });
-  return db
-    .select({ post: post.as('post') })
-    .from(posts)
-    .innerJoin(profiles, eq(profiles.id, posts.authorId));
+  return db.select(fields).from(posts).innerJoin(profiles, eq(profiles.id, posts.authorId));
 }
 
-export type PostRow = Awaited<ReturnType<typeof selectPosts>>[number]['post'];
+type PostRow = Awaited<ReturnType<typeof selectPosts>>[number];
 
-export function toPost(viewer: Viewer, post: PostRow): PostOrRemoved {
-  return unlessHidden(viewer, { ...post, author: toPerson(post.author) });
+/** Field by field: a spread that changes the row's shape makes a feed page a tenth slower. */
+export function toPost(viewer: Viewer, row: PostRow): PostOrRemoved {
+  const { authorId, handle, displayName, avatar } = row;
+  return unlessHidden(viewer, {
+    id: row.id,
+    authorId,
+    author: toPerson({ id: authorId, handle, displayName, campusId: row.authorCampusId, avatar }),
+    campusId: row.campusId,
+    text: row.text,
+    media: row.media,
+    reactionCounts: row.reactionCounts,
+    commentCount: row.commentCount,
+    campusReach: row.campusReach,
+    myReaction: row.myReaction,
+    saved: row.saved,
+    status: row.status,
+    createdAt: row.createdAt,
+  });
 }
 
 /** Those of the posts that the viewer may see, in no order. */
 export async function postsByIds({ db }: Context, viewer: Viewer, ids: string[]): Promise<PostOrRemoved[]> {
   const rows = await selectPosts(db, viewer.id).where(and(inArray(posts.id, ids), postReadable(viewer.id)));
-  return rows.map(({ post }) => toPost(viewer, post));
+  return rows.map((row) => toPost(viewer, row));
 }
 
 export async function findPost(ctx: Context, viewer: Viewer, id: string): Promise<PostOrRemoved> {
