@@ -53,7 +53,7 @@ const config: ExpoConfig = {
   name: 'Student Social',
   slug: 'student-social',
   scheme: 'studentsocial',
-  version: '1.0.0',
+  version: '1.1.0',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
