@@ -11,7 +11,7 @@ import type { Context } from '../context.ts';
 import { FEATURES } from '../features.ts';
 import { replyWithError } from './error-replies.ts';
 import { parseJsonBodies } from './json-body.ts';
-import { compressText, serializeBySchema } from './json-replies.ts';
+import { compressTextReplies, serializeBySchema } from './json-replies.ts';
 import { createRouter } from './router.ts';
 import { serveWebApp } from './web-app.ts';
 
@@ -71,7 +71,7 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
 
   await app.register(
     async (api) => {
-      api.addHook('onSend', compressText);
+      compressTextReplies(api);
       api.addHook('onRequest', (request, reply, done) => {
         reply.header('cache-control', 'no-store').header('x-request-id', request.id);
         done();
