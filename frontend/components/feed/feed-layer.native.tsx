@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Layer } from '@/components/profile/layer';
 
-/** Fills its parent. Unless `shown`, it is out of sight and reach but keeps its layout, and so its scroll position. */
+/** Fills its parent. Only the web needs more than a `Layer` to swap feeds quickly. */
 export function FeedLayer({ shown, children }: { shown: boolean; children: ReactNode }): ReactElement {
   return (
-    <View aria-hidden={!shown} style={[StyleSheet.absoluteFill, !shown && styles.unseen]}>
+    <Layer hidden={!shown} style={StyleSheet.absoluteFill}>
       {children}
-    </View>
+    </Layer>
   );
 }
-
-const styles = StyleSheet.create({ unseen: { opacity: 0, pointerEvents: 'none' } });
